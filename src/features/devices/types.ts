@@ -1,0 +1,43 @@
+import type { Unsubscribe } from "../../shared/emitter";
+import type { ReadableStore } from "../../shared/store";
+import type { Capability, DeviceProtocol, LinkInfo } from "../../tv/types";
+
+export type LocalNetworkAccess = "granted" | "denied" | "unknown";
+
+export interface LocalNetworkPermission {
+  /** Can show the system prompt, and can take 5 s on iOS. */
+  checkAccess(): Promise<LocalNetworkAccess>;
+}
+
+/** An open gateway link to one service of the connected TV. */
+export interface DeviceLink extends LinkInfo {
+  deviceId: string;
+  discoveryKey: string;
+  protocol: DeviceProtocol;
+  capabilities: Capability[];
+}
+
+export interface TvConnection {
+  /** Stable for as long as the app runs, across reconnects and address changes. */
+  tvId: string;
+  /** The custom name if there is one. */
+  name: string;
+  host: string;
+  /** The union over all services of the TV, including a remote service that is not paired yet. */
+  capabilities: Capability[];
+  links: DeviceLink[];
+}
+
+/** The part of the devices feature that other features depend on. */
+export interface TvConnector {
+  /** Null when no TV is connected, which includes while Wi-Fi is down. */
+  connection: ReadableStore<TvConnection | null>;
+  /** Reopens the links to the most recent TV at its current address. Rejects with a TvError. */
+  reconnect(): Promise<TvConnection>;
+  /** Opens the connected TV's remote link, pairing first if necessary. */
+  connectRemote(): Promise<void>;
+  /** Reports that a call on an open link failed with "credentialRejected" or "publicKeyChanged". */
+  reportPairingLost(discoveryKey: string, error: unknown): void;
+  /** `hook` is awaited before the links close on Disconnect, Forget or a switch to another TV. */
+  addDisconnectHook(hook: (reason: "disconnect" | "switchTv") => Promise<void>): Unsubscribe;
+}

@@ -1,0 +1,31 @@
+import type { Subscribable } from "../../shared/emitter";
+import type { LiveStreamFormat } from "../types";
+
+/** One H.264 access unit in Annex B form. A key frame includes its SPS and PPS. */
+export interface VideoFrame {
+  data: Uint8Array;
+  timestampUs: number;
+  isKeyFrame: boolean;
+}
+
+export interface LiveStreamOptions {
+  localAddress: string;
+  /** The only address that is answered. */
+  tvAddress: string;
+  format: LiveStreamFormat;
+}
+
+export type LiveStreamEvent =
+  /** Enough has been written for a TV to load the URL. */
+  | { type: "ready" }
+  | { type: "keyFrameNeeded" }
+  /** A reader fell behind and frames were dropped. */
+  | { type: "congested" };
+
+export interface LiveStreamServer extends Subscribable<LiveStreamEvent> {
+  /** Replaces any running stream and resolves with its URL. */
+  start(options: LiveStreamOptions): Promise<string>;
+  writeFrame(frame: VideoFrame): void;
+  /** Idempotent. */
+  stop(): Promise<void>;
+}
