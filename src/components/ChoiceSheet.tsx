@@ -1,0 +1,56 @@
+import { View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Row, type RowProps } from "./Row";
+import { RowGroup } from "./RowGroup";
+import { Sheet } from "./Sheet";
+
+export function ChoiceRow({ isSelected, ...rowProps }: RowProps & { isSelected: boolean }) {
+  return (
+    <Row
+      {...rowProps}
+      role="radio"
+      aria-checked={isSelected}
+      trailing={isSelected && <Icon name="checkmark-circle" size={24} color="accent" />}
+    />
+  );
+}
+
+interface ChoiceSheetProps<Value> {
+  title: string;
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel(value: Value): string;
+  onSelect(value: Value): void;
+  /** Also called after a selection. */
+  onClose(): void;
+}
+
+export function ChoiceSheet<Value extends string>({
+  title,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+  onClose,
+}: ChoiceSheetProps<Value>) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View role="radiogroup" aria-label={title}>
+        <RowGroup>
+          {values.map((value) => (
+            <ChoiceRow
+              key={value}
+              title={getLabel(value)}
+              isSelected={value === selectedValue}
+              onPress={() => {
+                onSelect(value);
+                onClose();
+              }}
+            />
+          ))}
+        </RowGroup>
+      </View>
+    </Sheet>
+  );
+}

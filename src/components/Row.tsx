@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type AccessibilityProps } from "react-native";
+
+import { AppText } from "./AppText";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Tappable } from "./Tappable";
+import { space } from "./theme";
+
+export interface RowProps extends AccessibilityProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Shown in place of the icon tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  destructive?: boolean;
+  onPress?(): void;
+}
+
+export function Row({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  destructive,
+  onPress,
+  ...accessibilityProps
+}: RowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} color={destructive ? "danger" : "accent"} />)}
+      <View style={styles.text}>
+        <AppText variant="title" color={destructive ? "danger" : "text"}>
+          {title}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="detail" color="mutedText">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Tappable {...accessibilityProps} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Tappable>
+  ) : (
+    <View {...accessibilityProps} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export * from "./DarkThemeScope";
+export * from "./hooks";
+export * from "./paperThemes";
+export * from "./scenes";
+export * from "./tokens";

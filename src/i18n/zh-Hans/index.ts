@@ -1,0 +1,10 @@
+export { castHub } from "./castHub";
+export { common } from "./common";
+export { devices } from "./devices";
+export { library } from "./library";
+export { mirror } from "./mirror";
+export { onboarding } from "./onboarding";
+export { photos } from "./photos";
+export { playback } from "./playback";
+export { remote } from "./remote";
+export { settings } from "./settings";
