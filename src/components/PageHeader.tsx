@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText, COMPACT_FONT_SCALE } from "./AppText";
 import { RoundButton } from "./RoundButton";
-import { MIN_TOUCH_SIZE, space, usePalette } from "./theme";
+import { MIN_TOUCH_SIZE, usePalette } from "./theme";
 
 interface PageHeaderProps {
   title: string;
