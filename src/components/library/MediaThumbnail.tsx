@@ -1,0 +1,76 @@
+import { Image } from "expo-image";
+import { useState, type PropsWithChildren } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import { useLibrary } from "../../features/library/context";
+import { useThumbnailUri } from "../../features/library/hooks";
+import type { MediaAsset } from "../../features/library/types";
+import { Icon } from "../Icon";
+import { createThemedStyles } from "../theme";
+
+const FALLBACK_ICON_SIZE = 26;
+
+interface MediaThumbnailProps extends PropsWithChildren {
+  asset: MediaAsset;
+  /** Sets the size and the corner radius. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A decorative picture of a video or photo. `children` are drawn over it. */
+export function MediaThumbnail({ asset, style, children }: MediaThumbnailProps) {
+  const styles = useStyles();
+  const Picture = asset.type === "video" ? VideoPicture : PhotoPicture;
+  return (
+    <View style={[styles.frame, style]}>
+      <Picture key={asset.id} asset={asset} />
+      {children}
+    </View>
+  );
+}
+
+function VideoPicture({ asset }: { asset: MediaAsset }) {
+  const { thumbnails } = useLibrary();
+  const uri = useThumbnailUri(asset);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  if (uri === undefined) return null;
+  if (uri === null || uri === failedUri) {
+    return <Icon name="film-outline" size={FALLBACK_ICON_SIZE} color="mutedText" />;
+  }
+
+  const handleError = () => {
+    // The system can purge the cache directory at any time, so the file is recreated once.
+    if (failedUri === null) thumbnails.invalidate((cachedUri) => cachedUri === uri);
+    setFailedUri(uri);
+  };
+  return <CoverImage uri={uri} onError={handleError} />;
+}
+
+function PhotoPicture({ asset }: { asset: MediaAsset }) {
+  const { getPhotoUri } = useLibrary();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) return <Icon name="image-outline" size={FALLBACK_ICON_SIZE} color="mutedText" />;
+  return <CoverImage uri={getPhotoUri(asset)} onError={() => setHasFailed(true)} />;
+}
+
+function CoverImage({ uri, onError }: { uri: string; onError(): void }) {
+  return (
+    <Image
+      source={uri}
+      accessibilityLabel=""
+      contentFit="cover"
+      // The source is already a local file; the disk cache would only duplicate it.
+      cachePolicy="memory"
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: palette.muted,
+  },
+}));

@@ -1,0 +1,52 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useCallback, useContext, useSyncExternalStore } from "react";
+
+import { useStore } from "../../shared/react/useStore";
+import type { MediaCatalog } from "./catalog";
+import { OnScreenContext, useLibrary } from "./context";
+import type { OnDemandCache } from "./onDemandCache";
+import type { MediaAsset, MediaPermission, MediaType } from "./types";
+
+/** Never prompts. Null until the first check has finished. */
+export function useMediaPermission(type: MediaType): MediaPermission | null {
+  return useStore(useLibrary().permissions, (permissions) => permissions[type]);
+}
+
+/** Reads the library, which on iOS prompts for access. Call it only below a PermissionGate. */
+export function useAssetIndex<Asset extends MediaAsset>(
+  catalog: MediaCatalog<Asset>,
+  albumId?: string,
+) {
+  return useStore(catalog.getIndex(albumId));
+}
+
+export function useAlbumSummaries(catalog: MediaCatalog) {
+  const revision = useStore(useLibrary().revision);
+  return useQuery({
+    queryKey: ["albumSummaries", catalog.type, revision],
+    queryFn: ({ signal }) => catalog.listAlbumSummaries(signal),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    networkMode: "always",
+    retry: false,
+  });
+}
+
+function useCachedValue<Value>(cache: OnDemandCache<Value>, asset: MediaAsset) {
+  const isOnScreen = useContext(OnScreenContext);
+  const subscribe = useCallback(
+    (listener: () => void) => (isOnScreen ? cache.subscribe(asset, listener) : () => {}),
+    [cache, asset, isOnScreen],
+  );
+  return useSyncExternalStore(subscribe, () => cache.getValue(asset.id));
+}
+
+/** Undefined while loading; null when the video cannot be read. */
+export function useThumbnailUri(video: MediaAsset) {
+  return useCachedValue(useLibrary().thumbnails, video);
+}
+
+/** Undefined while loading. */
+export function useFileInfo(video: MediaAsset) {
+  return useCachedValue(useLibrary().fileInfo, video);
+}
