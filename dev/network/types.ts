@@ -32,10 +32,14 @@ export interface VirtualHost {
   close(): Promise<void>;
 }
 
-export interface LoopbackNetwork {
+/** The phone's side of a network, simulated or real. */
+export interface PhoneNetwork {
   phoneAddress: string;
-  /** The phone's sockets. They refuse every address that is not a host of this network. */
   phone: TvNetwork;
+}
+
+/** The phone's sockets refuse every address that is not a host of this network. */
+export interface LoopbackNetwork extends PhoneNetwork {
   /** While false, the phone's open connections are dropped and it reaches no host. */
   setWifiEnabled(isEnabled: boolean): void;
   /** Takes the next free address unless `address` is given. */
