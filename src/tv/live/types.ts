@@ -1,5 +1,6 @@
 import type { Subscribable } from "../../shared/emitter";
 import type { LiveStreamFormat } from "../types";
+import type { HttpResource } from "./httpServer";
 
 /** One H.264 access unit in Annex B form. A key frame includes its SPS and PPS. */
 export interface VideoFrame {
@@ -21,6 +22,16 @@ export type LiveStreamEvent =
   | { type: "keyFrameNeeded" }
   /** A reader fell behind and frames were dropped. */
   | { type: "congested" };
+
+export type EmitLiveStreamEvent = (event: LiveStreamEvent) => void;
+
+/** Packages frames in one container format and exposes them as files. */
+export interface StreamOutput {
+  /** The file that the TV is told to load. */
+  entryFileName: string;
+  getResource(fileName: string): HttpResource | null;
+  writeFrame(frame: VideoFrame): void;
+}
 
 export interface LiveStreamServer extends Subscribable<LiveStreamEvent> {
   /** Replaces any running stream and resolves with its URL. */
