@@ -1,3 +1,42 @@
 import type { Translation } from "../types";
 
-export const remote: Translation<"remote"> = {};
+export const remote: Translation<"remote"> = {
+  inputMode: "操作方式",
+  buttons: "按键",
+  touchpad: "触控板",
+  touchpadHint: "滑动移动 · 轻点确定 · 双指轻点返回",
+  touchpadUnavailable: "触控板需要已配对的电视",
+  numbers: "数字",
+  volumeCaption: "音量",
+  channelCaption: "频道",
+  keys: {
+    POWER: "电源",
+    VOL_UP: "音量 +",
+    VOL_DOWN: "音量 −",
+    MUTE: "静音",
+    CH_UP: "频道 +",
+    CH_DOWN: "频道 −",
+    UP: "上",
+    DOWN: "下",
+    LEFT: "左",
+    RIGHT: "右",
+    OK: "确定",
+    BACK: "返回",
+    HOME: "主页",
+    MENU: "菜单",
+    PLAY_PAUSE: "播放/暂停",
+  },
+  noTv: {
+    title: "连接兼容的电视",
+    message: "选择标有“遥控”的电视，就能用手机换台和操作菜单。",
+    action: "前往设备",
+  },
+  basicOnly: "这台电视仅支持音量、静音和播放/暂停。",
+  playPauseOnly: "这台电视仅支持播放/暂停，请用电视遥控器调节音量。",
+  unpaired: { title: "配对后可使用全部按键", action: "配对" },
+  failures: {
+    unreachable: "电视没有收到指令，请确认电视已开机。",
+    networkDenied: "本地网络权限已关闭，电视没有收到指令。",
+    rejected: "电视暂时无法执行此操作。",
+  },
+};
