@@ -11,6 +11,13 @@ function normalizeMimeType(mimeType: string): string {
   return mimeType.replace(/;.*/s, "").trim().toLowerCase();
 }
 
+/** The other spellings of the container that `mimeType` names. */
+export function getMimeTypeAliases(mimeType: string): string[] {
+  const requestedType = normalizeMimeType(mimeType);
+  const spellings = MIME_TYPE_ALIASES.find((group) => group.includes(requestedType)) ?? [];
+  return spellings.filter((spelling) => spelling !== requestedType);
+}
+
 /**
  * Returns the spelling to send to a TV that lists `sinkMimeTypes`, without parameters,
  * or null when the list does not cover `mimeType`.
@@ -21,9 +28,8 @@ export function matchSinkMimeType(
 ): string | null {
   const requestedType = normalizeMimeType(mimeType);
   const listedTypes = sinkMimeTypes.map(normalizeMimeType);
-  const aliases = MIME_TYPE_ALIASES.find((group) => group.includes(requestedType)) ?? [];
 
-  for (const candidate of [requestedType, ...aliases]) {
+  for (const candidate of [requestedType, ...getMimeTypeAliases(requestedType)]) {
     const listedSpelling = sinkMimeTypes[listedTypes.indexOf(candidate)];
     if (listedSpelling) return listedSpelling.trim().slice(0, candidate.length);
   }

@@ -20,10 +20,18 @@ export interface SsdpResponse {
 export interface SsdpDiscovery {
   kind: "ssdp";
   searchTarget: string;
-  /** Null, or a rejection, skips the responder. */
-  describeDevice(response: SsdpResponse, io: TvIo): Promise<DiscoveredDevice | null>;
+  /** Null, or a rejection, skips the responder. `signal` aborts when the scan stops. */
+  describeDevice(
+    response: SsdpResponse,
+    io: TvIo,
+    signal?: AbortSignal,
+  ): Promise<DiscoveredDevice | null>;
   /** Describes whichever device now answers at the stored address of `device`. */
-  describeKnownDevice(device: DiscoveredDevice, io: TvIo): Promise<DiscoveredDevice | null>;
+  describeKnownDevice(
+    device: DiscoveredDevice,
+    io: TvIo,
+    signal?: AbortSignal,
+  ): Promise<DiscoveredDevice | null>;
 }
 
 /** A known DNS-SD device is checked with a short browse, which needs no protocol code. */

@@ -1,0 +1,123 @@
+import { sleep } from "../../shared/async";
+import { getMimeTypeAliases } from "../mimeTypes";
+import type { MediaControl } from "../protocol";
+import type { MediaSupport, TvMedia } from "../types";
+import type { AvTransport } from "./avTransport";
+import { buildDidlLite } from "./didlLite";
+import { awaitOptionalRequest } from "./optionalRequest";
+import { isUpnpFault, UPNP_ERROR } from "./soap";
+
+/** Time that a renderer gets to carry out a command that it has already acknowledged. */
+const TRANSITION_TIMEOUT_MS = 3_000;
+const TRANSITION_POLL_INTERVAL_MS = 100;
+
+/** Loads and plays media on renderers that disagree about the order of AVTransport actions. */
+export function createMediaControl(
+  transport: AvTransport,
+  support: MediaSupport,
+  signal: AbortSignal,
+): MediaControl {
+  // An unnecessary Stop blanks the screen between photos and makes Kodi play behind its menu,
+  // so it is sent only to a renderer that has shown that it needs one.
+  let needsStopBeforeLoad = false;
+  let unplayedMedia: TvMedia | null = null;
+  let isShowingPhoto = false;
+
+  /** Resolves with false if `isDone` is still false after the transition timeout. */
+  async function pollUntil(isDone: () => Promise<boolean>): Promise<boolean> {
+    const deadline = Date.now() + TRANSITION_TIMEOUT_MS;
+    while (!(await isDone())) {
+      if (Date.now() >= deadline) return false;
+      await sleep(TRANSITION_POLL_INTERVAL_MS, signal);
+    }
+    return true;
+  }
+
+  /** Offers each spelling of the MIME type, then no metadata at all. */
+  async function setMedia(media: TvMedia) {
+    for (const mimeType of [media.mimeType, ...getMimeTypeAliases(media.mimeType)]) {
+      try {
+        return await transport.setUri(media.url, buildDidlLite({ ...media, mimeType }));
+      } catch (error) {
+        if (!isUpnpFault(error, UPNP_ERROR.illegalMimeType)) throw error;
+      }
+    }
+    await transport.setUri(media.url, "");
+  }
+
+  async function stopThenSetMedia(media: TvMedia) {
+    await awaitOptionalRequest(transport.stop());
+    await pollUntil(async () => ["stopped", "failed"].includes(await transport.getState()));
+    await setMedia(media);
+    needsStopBeforeLoad = true;
+  }
+
+  async function load(media: TvMedia) {
+    unplayedMedia = null;
+    try {
+      await (needsStopBeforeLoad ? stopThenSetMedia(media) : setMedia(media));
+    } catch (error) {
+      const { transitionNotAvailable, transportLocked } = UPNP_ERROR;
+      if (!isUpnpFault(error, transitionNotAvailable, transportLocked)) throw error;
+      await stopThenSetMedia(media);
+    }
+    unplayedMedia = media;
+  }
+
+  /** Error 701 means either that the renderer has started by itself or that it is not ready. */
+  async function tryPlay(): Promise<boolean> {
+    try {
+      await transport.play();
+      return true;
+    } catch (error) {
+      if (!isUpnpFault(error, UPNP_ERROR.transitionNotAvailable)) throw error;
+      return (await transport.getState()) === "playing";
+    }
+  }
+
+  async function playWhenReady() {
+    if (await pollUntil(tryPlay)) return;
+    // A renderer that is still buffering is left to start by itself; any other reports its fault.
+    if ((await transport.getState()) !== "loading") await transport.play();
+  }
+
+  async function hasLeftPreviousMedia(media: TvMedia): Promise<boolean> {
+    const { state, url } = await transport.getStatus();
+    return url === null || url === media.url || (state !== "playing" && state !== "paused");
+  }
+
+  async function playNewMedia(media: TvMedia) {
+    await playWhenReady();
+    // Some renderers acknowledge a new URI while playing, and then ignore it.
+    if (!needsStopBeforeLoad && !(await pollUntil(() => hasLeftPreviousMedia(media)))) {
+      await stopThenSetMedia(media);
+      await playWhenReady();
+    }
+
+    const isFirstPhoto = media.kind === "photo" && !isShowingPhoto;
+    isShowingPhoto = media.kind === "photo";
+    // Kodi opens its picture viewer only on a second Play.
+    if (isFirstPhoto && (await transport.getState()) === "stopped") {
+      await awaitOptionalRequest(transport.play());
+    }
+  }
+
+  async function play() {
+    const media = unplayedMedia;
+    unplayedMedia = null;
+    await (media ? playNewMedia(media) : playWhenReady());
+  }
+
+  async function stop() {
+    isShowingPhoto = false;
+    try {
+      await transport.stop();
+    } catch (error) {
+      // Some renderers answer 701 when they have stopped already.
+      if (!isUpnpFault(error, UPNP_ERROR.transitionNotAvailable)) throw error;
+    }
+  }
+
+  const { pause, seek, getStatus } = transport;
+  return { support, load, play, pause, seek, stop, getStatus };
+}
