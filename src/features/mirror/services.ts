@@ -1,11 +1,16 @@
 import type { Subscribable } from "../../shared/emitter";
 import type { LiveStreamServer, VideoFrame } from "../../tv/live/types";
 
-export interface CaptureOptions {
+export interface CaptureFormat {
   width: number;
   height: number;
+  /** Bits per second. */
   bitRate: number;
+  /** Frames are produced at this rate even while the screen is still. */
   frameRate: number;
+}
+
+export interface CaptureOptions extends CaptureFormat {
   notification: { channelName: string; title: string; description: string; stopLabel: string };
 }
 

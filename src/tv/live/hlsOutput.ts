@@ -57,20 +57,27 @@ export function createHlsOutput(mimeType: string, emit: EmitLiveStreamEvent): St
     openSegment.chunks.push(muxer.muxFrame(frame));
   }
 
-  function createPlaylistResource(playlist: string): HttpResource {
+  function servePlaylist(playlist: string): HttpResource {
     return { headers: { "Content-Type": mimeType }, body: Buffer.from(playlist) };
+  }
+
+  function serveSegment({ sequenceNumber, data }: HlsSegment): HttpResource {
+    emit({ type: "requested" });
+    const hasLeftPlaylist = segmentCount - sequenceNumber > LISTED_SEGMENT_COUNT;
+    if (hasLeftPlaylist) emit({ type: "congested" });
+    return { headers: { "Content-Type": "video/mp2t" }, body: data };
   }
 
   function getResource(fileName: string): HttpResource | null {
     if (codecName === null || segments.length === 0) return null;
     if (fileName === ENTRY_PLAYLIST_NAME) {
-      return createPlaylistResource(formatMultivariantPlaylist(segments, codecName));
+      return servePlaylist(formatMultivariantPlaylist(segments, codecName));
     }
     if (fileName === MEDIA_PLAYLIST_NAME) {
-      return createPlaylistResource(formatMediaPlaylist(segments.slice(-LISTED_SEGMENT_COUNT)));
+      return servePlaylist(formatMediaPlaylist(segments.slice(-LISTED_SEGMENT_COUNT)));
     }
     const segment = segments.find((candidate) => candidate.fileName === fileName);
-    return segment ? { headers: { "Content-Type": "video/mp2t" }, body: segment.data } : null;
+    return segment ? serveSegment(segment) : null;
   }
 
   return { entryFileName: ENTRY_PLAYLIST_NAME, getResource, writeFrame };

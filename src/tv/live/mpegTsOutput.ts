@@ -16,6 +16,7 @@ export function createMpegTsOutput(mimeType: string, emit: EmitLiveStreamEvent):
     const reader = createStreamReader(writer, emit);
     readers.add(reader);
     writer.signal.addEventListener("abort", () => readers.delete(reader));
+    emit({ type: "requested" });
     // Replaying from the last key frame instead would add its age to the delay permanently.
     emit({ type: "keyFrameNeeded" });
   }

@@ -19,8 +19,10 @@ export interface LiveStreamOptions {
 export type LiveStreamEvent =
   /** Enough has been written for a TV to load the URL. */
   | { type: "ready" }
+  /** The TV requested video data. Emitted for each such request. */
+  | { type: "requested" }
   | { type: "keyFrameNeeded" }
-  /** A reader fell behind and frames were dropped. */
+  /** The TV reads more slowly than frames are written. */
   | { type: "congested" };
 
 export type EmitLiveStreamEvent = (event: LiveStreamEvent) => void;

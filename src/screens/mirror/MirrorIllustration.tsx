@@ -1,0 +1,46 @@
+import { View } from "react-native";
+
+import { Icon } from "../../components/Icon";
+import { Landscape } from "../../components/Landscape";
+import { Spinner } from "../../components/Spinner";
+import { createThemedStyles, radius, space } from "../../components/theme";
+
+interface MirrorIllustrationProps {
+  content: "phoneScreen" | "spinner" | "noSignal";
+}
+
+/** A drawn TV. It takes the height that the page has left over. */
+export function MirrorIllustration({ content }: MirrorIllustrationProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.content}>
+        <View style={styles.tv}>
+          {content === "spinner" && <Spinner size="large" color="onImage" />}
+          {content === "noSignal" && <Icon name="eye-off" size={32} color="onImage" />}
+          {content === "phoneScreen" && (
+            <View style={styles.phoneScreen}>
+              <Landscape scene="dawn" />
+            </View>
+          )}
+        </View>
+        <View style={styles.stand} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  container: { flexGrow: 1, minHeight: 84, maxHeight: 198 },
+  content: { position: "absolute", inset: 0, alignItems: "center", gap: space.sm },
+  tv: {
+    flex: 1,
+    aspectRatio: 16 / 9,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.lg,
+    backgroundColor: palette.bezel,
+  },
+  phoneScreen: { height: "89%", aspectRatio: 9 / 19, borderRadius: 4, overflow: "hidden" },
+  stand: { width: 100, height: 7, borderRadius: radius.pill, backgroundColor: palette.bezel },
+}));
