@@ -4,11 +4,10 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useLibrary } from "../../features/library/context";
 import { useThumbnailUri } from "../../features/library/hooks";
-import type { MediaAsset } from "../../features/library/types";
+import type { MediaAsset, MediaType } from "../../features/library/types";
 import { Icon } from "../Icon";
 import { createThemedStyles } from "../theme";
-
-const FALLBACK_ICON_SIZE = 26;
+import { MEDIA_ICONS } from "./mediaIcons";
 
 interface MediaThumbnailProps extends PropsWithChildren {
   asset: MediaAsset;
@@ -33,9 +32,7 @@ function VideoPicture({ asset }: { asset: MediaAsset }) {
   const uri = useThumbnailUri(asset);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (uri === undefined) return null;
-  if (uri === null || uri === failedUri) {
-    return <Icon name="film-outline" size={FALLBACK_ICON_SIZE} color="mutedText" />;
-  }
+  if (uri === null || uri === failedUri) return <FallbackIcon type="video" />;
 
   const handleError = () => {
     // The system can purge the cache directory at any time, so the file is recreated once.
@@ -48,8 +45,12 @@ function VideoPicture({ asset }: { asset: MediaAsset }) {
 function PhotoPicture({ asset }: { asset: MediaAsset }) {
   const { getPhotoUri } = useLibrary();
   const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return <Icon name="image-outline" size={FALLBACK_ICON_SIZE} color="mutedText" />;
+  if (hasFailed) return <FallbackIcon type="photo" />;
   return <CoverImage uri={getPhotoUri(asset)} onError={() => setHasFailed(true)} />;
+}
+
+function FallbackIcon({ type }: { type: MediaType }) {
+  return <Icon name={MEDIA_ICONS[type]} size={26} color="mutedText" />;
 }
 
 function CoverImage({ uri, onError }: { uri: string; onError(): void }) {

@@ -12,7 +12,12 @@ export function useMediaPermission(type: MediaType): MediaPermission | null {
   return useStore(useLibrary().permissions, (permissions) => permissions[type]);
 }
 
-/** Reads the library, which on iOS prompts for access. Call it only below a PermissionGate. */
+export function useCanReadMedia(type: MediaType): boolean {
+  const permission = useMediaPermission(type);
+  return permission === "granted" || permission === "limited";
+}
+
+/** Reads the library, which on iOS prompts for access. Call it only once access is given. */
 export function useAssetIndex<Asset extends MediaAsset>(
   catalog: MediaCatalog<Asset>,
   albumId?: string,

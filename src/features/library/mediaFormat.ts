@@ -37,3 +37,9 @@ export function getMediaTitle(fileName: string): string {
 export function getVideoMimeType(fileName: string): string {
   return VIDEO_MIME_TYPES.get(getFileExtension(fileName)) ?? "video/mp4";
 }
+
+/** The format as users know it, such as "MKV". */
+export function getVideoFormatName(fileName: string): string {
+  const extension = getFileExtension(fileName);
+  return (extension === "" ? "mp4" : extension).toUpperCase();
+}

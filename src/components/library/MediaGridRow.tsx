@@ -1,0 +1,87 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { OnScreenContext } from "../../features/library/context";
+import type { GridRow } from "../../features/library/gridRows";
+import { useFormatters } from "../../i18n/useFormatters";
+import { useStore } from "../../shared/react/useStore";
+import type { ReadableStore } from "../../shared/store";
+import { AppText, COMPACT_FONT_SCALE } from "../AppText";
+import { space } from "../theme";
+
+export const MONTH_HEADING_HEIGHT = 38;
+
+export interface GridMetrics {
+  columnCount: number;
+  tileWidth: number;
+  /** Includes the space below the tiles. */
+  rowHeight: number;
+  columnGap: number;
+  paddingHorizontal: number;
+}
+
+/** Tiles are keyed by column, so a new search or sort updates them instead of remounting them. */
+export function TileRow({ metrics, tiles }: { metrics: GridMetrics; tiles: ReactNode[] }) {
+  const { tileWidth, rowHeight, columnGap, paddingHorizontal } = metrics;
+  return (
+    <View style={[styles.tiles, { height: rowHeight, columnGap, paddingHorizontal }]}>
+      {tiles.map((tile, columnIndex) => (
+        <View key={columnIndex} style={{ width: tileWidth }}>
+          {tile}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const MonthHeading = memo(function MonthHeading({ monthStart }: { monthStart: number | null }) {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  return (
+    <View style={styles.heading}>
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="header"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {monthStart === null ? t("library.noDate") : formatMonth(monthStart)}
+      </AppText>
+    </View>
+  );
+});
+
+interface MediaGridRowProps {
+  row: GridRow;
+  rowIndex: number;
+  metrics: GridMetrics;
+  visibleRowIndexes: ReadableStore<readonly (number | null)[]>;
+  renderTiles(row: GridRow): ReactNode[];
+}
+
+export const MediaGridRow = memo(function MediaGridRow({
+  row,
+  rowIndex,
+  metrics,
+  visibleRowIndexes,
+  renderTiles,
+}: MediaGridRowProps) {
+  const isOnScreen = useStore(visibleRowIndexes, (indexes) => indexes.includes(rowIndex));
+  return (
+    <OnScreenContext value={isOnScreen}>
+      {row.heading && <MonthHeading monthStart={row.heading.monthStart} />}
+      <TileRow metrics={metrics} tiles={renderTiles(row)} />
+    </OnScreenContext>
+  );
+});
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row" },
+  heading: {
+    height: MONTH_HEADING_HEIGHT,
+    justifyContent: "center",
+    paddingHorizontal: space.gutter,
+  },
+});

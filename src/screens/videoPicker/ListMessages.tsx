@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../../components/AppText";
+import { EmptyLibraryMessage } from "../../components/library/EmptyLibraryMessage";
+import { LimitedAccessBanner } from "../../components/library/LimitedAccessBanner";
+import { StatusMessage } from "../../components/StatusMessage";
+import { space } from "../../components/theme";
+import { useLibrary } from "../../features/library/context";
+import type { VideoList } from "./useVideoList";
+
+export function ListSummary({ list, isSelecting }: { list: VideoList; isSelecting: boolean }) {
+  const { t } = useTranslation();
+  const { status, options, videos, hiddenCount } = list;
+
+  function getSummaryText() {
+    if (isSelecting) return t("library.picker.selectHint");
+    if (status === "loading") return t("library.counting");
+    const shownText = t("library.video.count", { count: videos.length });
+    if (!options.supportedOnly) return shownText;
+    if (hiddenCount === 0) return `${shownText} · ${t("library.picker.noneHidden")}`;
+    return `${shownText} · ${t("library.picker.hiddenCount", { count: hiddenCount })}`;
+  }
+
+  return (
+    <View style={styles.summary}>
+      <LimitedAccessBanner type="video" />
+      <AppText aria-live="polite" variant="detail" color="mutedText">
+        {getSummaryText()}
+      </AppText>
+    </View>
+  );
+}
+
+export function EmptyListMessage({
+  list,
+  onClearSearch,
+}: {
+  list: VideoList;
+  onClearSearch(): void;
+}) {
+  const { t } = useTranslation();
+  const { videoViewOptions } = useLibrary();
+  const { status, options, unfilteredCount, hiddenCount } = list;
+  const { album } = options;
+
+  if (status === "failed" || (unfilteredCount === 0 && !album)) {
+    return <EmptyLibraryMessage type="video" hasFailed={status === "failed"} />;
+  }
+
+  function getReason() {
+    if (hiddenCount > 0) return t("library.picker.allHiddenMessage", { count: hiddenCount });
+    if (unfilteredCount === 0 && album)
+      return t("library.picker.emptyAlbumMessage", { name: album.name });
+    return t("library.picker.noMatchMessage");
+  }
+
+  function clearFilters() {
+    onClearSearch();
+    videoViewOptions.updateOptions({ album: null, supportedOnly: false });
+  }
+
+  return (
+    <StatusMessage
+      icon="search-outline"
+      title={t("library.picker.noMatchTitle")}
+      message={getReason()}
+      action={{ label: t("library.picker.clearFilters"), onPress: clearFilters }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: 10 },
+});
