@@ -1,0 +1,53 @@
+const HEARTBEAT_INTERVAL_MS = 5_000;
+
+/** Three missed heartbeats and a margin. TVs drop a client after the same number. */
+export const SILENCE_TIMEOUT_MS = 16_000;
+
+export interface Watchdog {
+  recordActivity(): void;
+  /** Calls `onExpired` synchronously if the silence has exceeded the timeout. */
+  checkExpiry(): void;
+  stop(): void;
+}
+
+interface WatchdogOptions {
+  /** Omitted when the TV sends the pings. */
+  sendPing?: () => void;
+  onExpired(): void;
+}
+
+/**
+ * Detects a dead connection, for which Android's sockets emit no event. Silence is measured in
+ * wall-clock time, because timers do not run while the system suspends the app.
+ */
+export function startWatchdog({ sendPing, onExpired }: WatchdogOptions): Watchdog {
+  let lastActivityAtMs = Date.now();
+  let isRunning = true;
+
+  const timer = setInterval(() => {
+    checkExpiry();
+    if (isRunning) sendPing?.();
+  }, HEARTBEAT_INTERVAL_MS);
+
+  function stop(): void {
+    isRunning = false;
+    clearInterval(timer);
+  }
+
+  function checkExpiry(): void {
+    // The absolute value keeps a clock that was set back from postponing the expiry.
+    if (!isRunning || Math.abs(Date.now() - lastActivityAtMs) <= SILENCE_TIMEOUT_MS) return;
+    stop();
+    onExpired();
+  }
+
+  return {
+    recordActivity() {
+      // Data that the system buffered during a suspension does not prove that the TV is still there.
+      checkExpiry();
+      lastActivityAtMs = Date.now();
+    },
+    checkExpiry,
+    stop,
+  };
+}
