@@ -27,6 +27,8 @@ export interface MediaRequest {
   localAddress: string;
   /** Aborts when another load supersedes this one, or the session fails or ends. */
   signal: AbortSignal;
+  /** Resolves once the background task has posted its notification or failed to start. */
+  backgroundTaskStarted: Promise<void>;
   /**
    * Serves exactly `files` and resolves with the origin, `http://host:port`.
    * Passing the same array again keeps the running server.

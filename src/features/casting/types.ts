@@ -91,7 +91,9 @@ export interface CastVideosRequest {
 export type AddToQueueResult = "added" | "alreadyQueued" | "queueFull" | "noSession";
 
 export type VideoNotice =
-  { type: "resumed"; positionMs: number } | { type: "pauseDeclined" } | { type: "seekDeclined" };
+  | { type: "resumed"; videoId: string; positionMs: number }
+  | { type: "pauseDeclined" }
+  | { type: "seekDeclined" };
 
 /** Each method does nothing unless a video session is active. */
 export interface VideoControls {
