@@ -5,6 +5,7 @@ import type { MediaLibrary } from "../features/library/types";
 import type { MirrorServices } from "../features/mirror/services";
 import type { PhotoConverter } from "../features/photos/services";
 import type { Haptics } from "../features/remote/services";
+import type { Settings } from "../features/settings/types";
 import type { GetRandomBytes } from "../shared/random";
 import type { SystemServices } from "../shared/react/systemContext";
 import type { KeyValueStorage, SecretStorage } from "../shared/storage/types";
@@ -22,6 +23,8 @@ export interface Services extends SystemServices {
   backgroundTask: BackgroundTask;
   haptics: Haptics;
   getRandomBytes: GetRandomBytes;
+  /** Applies the theme to what the system draws, such as the keyboard and the navigation bar. */
+  setSystemTheme(theme: Settings["theme"]): void;
   /** Absent where the system does not let an app capture the screen. */
   mirror?: MirrorServices;
   /** Absent when the build has no ad vendor. */

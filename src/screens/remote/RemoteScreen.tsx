@@ -39,7 +39,7 @@ export function RemoteScreen() {
               values={INPUT_MODES}
               selectedValue={inputMode}
               getLabel={(value) => t(`remote.${value}`)}
-              onSelect={setInputMode}
+              onSelect={(value) => setInputMode(value)}
             />
             {mode === "unpaired" && <PairingOffer />}
             {mode === "basic" && <BasicRemoteNote />}
