@@ -25,10 +25,16 @@ export interface MediaApp {
 }
 
 function createMedia(media: NonNullable<SenderRequest["media"]>): SimulatedMedia {
-  const { contentId: url, contentType: mimeType, streamType, metadata } = media;
+  const { contentId: url, contentType: mimeType, streamType, duration, metadata } = media;
   const fileKind: MediaKind = mimeType.startsWith("image/") ? "photo" : "video";
   const kind = streamType === "LIVE" ? "live" : fileKind;
-  return { kind, url, mimeType, title: metadata?.title ?? "", durationMs: null };
+  return {
+    kind,
+    url,
+    mimeType,
+    title: metadata?.title ?? "",
+    durationMs: duration ? duration * 1000 : null,
+  };
 }
 
 /** The Default Media Receiver. */

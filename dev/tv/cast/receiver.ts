@@ -20,6 +20,7 @@ const OTHER_APP = { appId: "0A1B2C3D", displayName: "Another application" };
 const IDLE_SCREEN_APP = { appId: "E8C28D3C", displayName: "Backdrop", isIdleScreen: true };
 
 export interface CastQuirks {
+  /** Announces audio output only. */
   isSpeaker?: boolean;
   /** Shows a prompt before every launch. */
   asksBeforeLaunch?: boolean;

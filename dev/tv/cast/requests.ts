@@ -16,6 +16,7 @@ export const requestSchema = z.object({
       contentId: z.string(),
       contentType: z.string(),
       streamType: z.string(),
+      duration: z.number().optional(),
       metadata: z.object({ metadataType: z.number(), title: z.string() }).partial().optional(),
     })
     .optional(),

@@ -34,6 +34,7 @@ export function createLoadRequest(media: TvMedia, sessionId: string) {
       contentId: media.url,
       contentType: media.mimeType,
       streamType: isLive ? "LIVE" : "BUFFERED",
+      duration: media.durationMs === null ? undefined : media.durationMs / 1000,
       metadata: {
         metadataType: media.kind === "photo" ? METADATA_TYPE_PHOTO : METADATA_TYPE_GENERIC,
         title: media.title,

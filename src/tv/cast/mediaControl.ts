@@ -44,6 +44,8 @@ export function createMediaControl(
       const session = await getSession();
       const { sessionId, transportId } = await launchPlayer(session);
       if (pendingMedia !== media) {
+        const isStopped = pendingMedia === null && controlledItem === null;
+        if (isStopped) await session.requestReceiver({ type: "STOP", sessionId });
         throw new TvError("commandRejected", "Cast LOAD was superseded during the launch");
       }
       // From here the player is ours, so `stop` closes it even if the LOAD fails.

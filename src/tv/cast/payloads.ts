@@ -37,7 +37,7 @@ const mediaStatusSchema = z.object({
 const replySchema = z.object({ requestId: optionalNumber });
 
 const payloadSchema = z.discriminatedUnion("type", [
-  replySchema.extend({ type: z.enum(["PING", "CLOSE"]) }),
+  replySchema.extend({ type: z.enum(["PING", "PONG", "CLOSE"]) }),
   replySchema.extend({ type: z.literal("RECEIVER_STATUS"), status: receiverStatusSchema }),
   replySchema.extend({
     type: z.literal("MEDIA_STATUS"),

@@ -98,13 +98,20 @@ export async function openCastSession(
     getReceiverStatus: () => receiverStatus,
     sendToReceiver: (request) => sendRequest(NAMESPACES.receiver, PLATFORM_ID, request),
 
-    requestReceiver(request) {
+    async requestReceiver(request) {
       const requestId = session.sendToReceiver(request);
-      return channel.waitForReply(({ payload }) => {
-        if (payload.requestId !== requestId) return undefined;
-        if (payload.type === "INVALID_REQUEST") throw createRejectionError(request, payload);
-        return payload.type === "RECEIVER_STATUS" ? payload.status : undefined;
-      });
+      let isSilent = true;
+      try {
+        return await channel.waitForReply(({ sourceId, payload }) => {
+          isSilent = false;
+          if (sourceId !== PLATFORM_ID || payload.requestId !== requestId) return undefined;
+          if (payload.type !== "RECEIVER_STATUS") throw createRejectionError(request, payload);
+          return payload.status;
+        });
+      } finally {
+        // Not even a PONG arrived. Closing now lets the next poll try a new connection.
+        if (isSilent) channel.close();
+      }
     },
 
     requestMedia(transportId, request, timeoutMs) {

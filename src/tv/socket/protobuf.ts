@@ -1,4 +1,5 @@
 /** Schema-less Protocol Buffers: the protocols' messages are too small to justify generated code. */
+import { Buffer } from "buffer";
 import { PbfReader, PbfWriter } from "pbf";
 
 import { TvError } from "../errors";
@@ -63,7 +64,7 @@ export function decodeProtobuf(bytes: Uint8Array): ProtobufMessage {
       return typeof value === "number" ? value : 0;
     },
     getBytes,
-    getString: (fieldNumber) => new TextDecoder().decode(getBytes(fieldNumber)),
+    getString: (fieldNumber) => Buffer.from(getBytes(fieldNumber)).toString("utf8"),
     getMessage: (fieldNumber) => decodeProtobuf(getBytes(fieldNumber)),
   };
 }

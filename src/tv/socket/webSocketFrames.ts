@@ -6,6 +6,7 @@ import { TvError } from "../errors";
 import {
   assertPayloadLength,
   createFrameDecoder,
+  MAX_PAYLOAD_BYTES,
   type FrameHeader,
   type StreamDecoder,
 } from "./frames";
@@ -52,7 +53,9 @@ function readHeader(bytes: DataView): FrameHeader | null {
 /** Reassembles fragmented text, skips binary messages and pongs, and throws on a close frame. */
 export function createWebSocketDecoder(): StreamDecoder<WebSocketMessage> {
   const decodeFrames = createFrameDecoder(readHeader);
-  let pendingText: Buffer | null = null;
+  const textBuffer = Buffer.alloc(MAX_PAYLOAD_BYTES);
+  /** Null between text messages. */
+  let textLength: number | null = null;
 
   return (chunk, emit) =>
     decodeFrames(chunk, ({ header: [firstByte = 0], payload }) => {
@@ -60,18 +63,16 @@ export function createWebSocketDecoder(): StreamDecoder<WebSocketMessage> {
       if (opcode === OPCODES.close) throw new TvError("unreachable", "The TV closed the WebSocket");
       if (opcode === OPCODES.ping) return emit({ type: "ping", payload });
 
-      if (opcode === OPCODES.text) {
-        pendingText = Buffer.from(payload);
-      } else if (opcode === OPCODES.continuation && pendingText) {
-        assertPayloadLength(pendingText.length + payload.length);
-        pendingText = Buffer.concat([pendingText, payload]);
-      } else {
-        return;
-      }
+      if (opcode === OPCODES.text) textLength = 0;
+      else if (opcode !== OPCODES.continuation || textLength === null) return;
 
+      assertPayloadLength(textLength + payload.length);
+      textBuffer.set(payload, textLength);
+      textLength += payload.length;
       if (!(firstByte & FINAL_BIT)) return;
-      const text = pendingText.toString("utf8");
-      pendingText = null;
+
+      const text = textBuffer.toString("utf8", 0, textLength);
+      textLength = null;
       emit({ type: "text", text });
     });
 }
