@@ -1,0 +1,26 @@
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+
+import { App } from "../../src/app/App";
+import { CaptureConsentDialog } from "../mirror/CaptureConsentDialog";
+import { CaptureNotification } from "../mirror/CaptureNotification";
+import { PageTheme } from "../page/PageTheme";
+import type { Phone } from "./createPhone";
+import { PermissionSheet } from "./PermissionSheet";
+import { SYSTEM_BAR_INSETS, SystemBars } from "./SystemBars";
+
+const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
+
+/** The app, and what a phone's system draws over it. */
+export function PhoneApp({ phone, hasSystemBars }: { phone: Phone; hasSystemBars: boolean }) {
+  return (
+    <SafeAreaInsetsContext value={hasSystemBars ? SYSTEM_BAR_INSETS : NO_INSETS}>
+      <App services={phone.services} />
+      <PageTheme>
+        <PermissionSheet request={phone.permissionRequest} />
+        {hasSystemBars && <SystemBars wifi={phone.services.wifi} />}
+        {hasSystemBars && <CaptureNotification capture={phone.screenCapture} />}
+        <CaptureConsentDialog capture={phone.screenCapture} />
+      </PageTheme>
+    </SafeAreaInsetsContext>
+  );
+}
