@@ -1,0 +1,33 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { test as baseTest, expect, type Page } from "@playwright/test";
+
+import { createAppDriver, type AppDriver } from "../../../dev/browser/appDriver";
+import { watchPage } from "./pageProblems";
+
+export type App = AppDriver & {
+  /** Fails on any serious or critical axe finding. */
+  expectAccessible(): Promise<void>;
+};
+
+async function findAccessibilityProblems(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
+
+export const test = baseTest.extend<{ app: App }>({
+  app: async ({ page }, runTest) => {
+    const problems = await watchPage(page);
+    const driver = await createAppDriver(page, process.env.SOFABEAM_URL ?? "");
+    // Polled because text that is still fading in fails the contrast rule.
+    const expectAccessible = () => expect.poll(() => findAccessibilityProblems(page)).toEqual([]);
+    await runTest({ ...driver, expectAccessible });
+    driver.close();
+    expect(problems, "console errors and requests that left loopback").toEqual([]);
+  },
+});
+
+export { expect };
