@@ -42,11 +42,11 @@ export function createMirrorController({
     });
   }
 
-  async function startMirroring(quality: MirrorQuality) {
+  async function runWithConsent(startCapture: () => void) {
     if (state.getState().isAwaitingConsent) return;
     updateState({ isAwaitingConsent: true, notice: null });
     try {
-      if (await services.screenCapture.requestConsent()) startSession(quality);
+      if (await services.screenCapture.requestConsent()) startCapture();
       else updateState({ notice: "consentRefused" });
     } catch {
       updateState({ notice: "captureUnavailable" });
@@ -67,5 +67,10 @@ export function createMirrorController({
     }
   });
 
-  return { state, startMirroring, dismissNotice: () => updateState({ notice: null }) };
+  return {
+    state,
+    startMirroring: (quality) => runWithConsent(() => startSession(quality)),
+    retryMirroring: () => runWithConsent(engine.retry),
+    dismissNotice: () => updateState({ notice: null }),
+  };
 }

@@ -2,7 +2,7 @@ import { i18n } from "../../i18n/instance";
 import type { SessionControls, SessionDriver } from "../casting/sessionDriver";
 import type { ActiveSession } from "../casting/types";
 import type { MirrorQuality } from "../settings/types";
-import { createScreenStream, type ScreenStream } from "./screenStream";
+import { startScreenStream } from "./screenStream";
 import type { MirrorServices } from "./services";
 
 function getNotification({ tvName }: ActiveSession) {
@@ -17,17 +17,24 @@ export function createMirrorDriver(
   services: MirrorServices,
   quality: MirrorQuality,
 ): SessionDriver {
-  let stream: ScreenStream | null = null;
+  let isRequestedByTv = false;
 
   return {
     getNotification,
 
     async prepareMedia(request) {
-      stream = createScreenStream(services, quality);
-      const url = await stream.start(request, {
-        ...getNotification(request.session),
-        channelName: i18n.t("mirror.notification.channelName"),
-        stopLabel: i18n.t("common.stop"),
+      isRequestedByTv = false;
+      const url = await startScreenStream(request, {
+        ...services,
+        quality,
+        notification: {
+          ...getNotification(request.session),
+          channelName: i18n.t("mirror.notification.channelName"),
+          stopLabel: i18n.t("common.stop"),
+        },
+        onRequestedByTv() {
+          isRequestedByTv = true;
+        },
       });
       return {
         kind: "live",
@@ -46,7 +53,7 @@ export function createMirrorDriver(
         case "playing":
           // Some TVs report "playing" for a URL that they cannot reach, and a live stream need not
           // have a position that advances, so the TV's request is the evidence.
-          if (stream?.isRequestedByTv()) controls.dispatch({ type: "playing" });
+          if (isRequestedByTv) controls.dispatch({ type: "playing" });
           break;
         case "paused":
           if (hasStarted) controls.dispatch({ type: "paused" });
@@ -63,9 +70,7 @@ export function createMirrorDriver(
     },
 
     async release() {
-      const openStream = stream;
-      stream = null;
-      await openStream?.close();
+      await Promise.all([services.screenCapture.stop(), services.liveStreamServer.stop()]);
     },
   };
 }

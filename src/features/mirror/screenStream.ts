@@ -9,53 +9,61 @@ import type { CaptureOptions, MirrorServices } from "./services";
 /** Covers the encoder's start and the three segments that HLS needs. */
 const READY_TIMEOUT_MS = 15_000;
 
-/** Connects the screen capture to the live stream server, for one consent. */
-export function createScreenStream(services: MirrorServices, quality: MirrorQuality) {
-  const { screenCapture, liveStreamServer } = services;
-  const format = CAPTURE_FORMATS[quality];
-  const bitRateController = createBitRateController(format.bitRate, screenCapture.setBitRate);
+interface ScreenStreamOptions extends MirrorServices {
+  quality: MirrorQuality;
+  notification: CaptureOptions["notification"];
+  onRequestedByTv(): void;
+}
+
+/**
+ * Passes frames and encoder commands between the capture and the server until `signal` aborts, so
+ * no frame leaves the phone after Stop. Resolves once a TV can load the stream, or on abort.
+ */
+function forwardEvents(options: ScreenStreamOptions, signal: AbortSignal): Promise<void> {
+  const { screenCapture, liveStreamServer, quality } = options;
+  const { bitRate } = CAPTURE_FORMATS[quality];
+  const bitRateController = createBitRateController(bitRate, screenCapture.setBitRate);
   const ready = createDeferred();
-  let isRequestedByTv = false;
 
   const unsubscribeFromCapture = screenCapture.subscribe((event) => {
     if (event.type === "frame") liveStreamServer.writeFrame(event.frame);
   });
   const unsubscribeFromServer = liveStreamServer.subscribe(({ type }) => {
     if (type === "ready") ready.resolve();
+    if (type === "requested") options.onRequestedByTv();
     if (type === "keyFrameNeeded") screenCapture.requestKeyFrame();
     if (type === "congested" && quality === "auto") bitRateController.reportCongestion();
-    if (type === "requested") isRequestedByTv = true;
   });
-
-  /** Resolves with the stream's URL once a TV can load it, or early if the request aborts. */
-  async function start(request: MediaRequest, notification: CaptureOptions["notification"]) {
-    const { localAddress, tvAddress, link, signal } = request;
-    signal.addEventListener("abort", () => ready.resolve());
-    const url = await liveStreamServer.start({
-      localAddress,
-      tvAddress,
-      format: link.media.liveFormat,
-    });
-    if (signal.aborted) return url;
-
-    try {
-      await screenCapture.start({ ...format, notification });
-      const createError = () => new Error(`The stream was not ready after ${READY_TIMEOUT_MS} ms`);
-      await withTimeout(ready.promise, READY_TIMEOUT_MS, createError);
-    } catch (cause) {
-      throw new SessionError("captureFailed", { cause });
-    }
-    return url;
-  }
-
-  async function close() {
+  signal.addEventListener("abort", () => {
     unsubscribeFromCapture();
     unsubscribeFromServer();
     bitRateController.dispose();
-    await Promise.all([screenCapture.stop(), liveStreamServer.stop()]);
-  }
-
-  return { start, close, isRequestedByTv: () => isRequestedByTv };
+    ready.resolve();
+  });
+  return ready.promise;
 }
 
-export type ScreenStream = ReturnType<typeof createScreenStream>;
+/**
+ * Starts the server and the capture, which the caller must stop. Resolves with the stream's URL
+ * once a TV can load it, or early if the request aborts.
+ */
+export async function startScreenStream(
+  { localAddress, tvAddress, link, signal, backgroundTaskStarted }: MediaRequest,
+  options: ScreenStreamOptions,
+): Promise<string> {
+  const { screenCapture, liveStreamServer, quality, notification } = options;
+  const format = link.media.liveFormat;
+  const url = await liveStreamServer.start({ localAddress, tvAddress, format });
+  await backgroundTaskStarted;
+  if (signal.aborted) return url;
+
+  const ready = forwardEvents(options, signal);
+  const createError = () => new Error(`The stream was not ready after ${READY_TIMEOUT_MS} ms`);
+  try {
+    await screenCapture.start({ ...CAPTURE_FORMATS[quality], notification });
+    await withTimeout(ready, READY_TIMEOUT_MS, createError);
+  } catch (cause) {
+    throw new SessionError("captureFailed", { cause });
+  }
+  return url;
+}

@@ -13,13 +13,12 @@ export interface MirrorState {
   notice: MirrorNotice | null;
 }
 
-/** Starts mirroring sessions. The cast engine holds a running session and stops it. */
+/** Starts mirroring sessions. The cast engine holds and stops them. No method rejects. */
 export interface MirrorController {
   state: ReadableStore<MirrorState>;
-  /**
-   * Asks for consent, then replaces the active session; a refusal leaves that session alone.
-   * Also serves as Retry, because each capture needs its own consent. Never rejects.
-   */
+  /** Asks for consent, then replaces the active session. A refusal leaves that session alone. */
   startMirroring(quality: MirrorQuality): Promise<void>;
+  /** Replaces the engine's Retry for a failed session, since each capture needs a new consent. */
+  retryMirroring(): Promise<void>;
   dismissNotice(): void;
 }

@@ -59,7 +59,6 @@ export function RunningMirrorSession({ mirror, session }: MirrorSessionProps) {
 }
 
 export function FailedMirrorSession({ mirror, session }: MirrorSessionProps) {
-  const quality = useStore(mirror.state, (state) => state.quality);
   return (
     <MirrorPage
       footer={
@@ -70,7 +69,7 @@ export function FailedMirrorSession({ mirror, session }: MirrorSessionProps) {
       }
     >
       <MirrorIllustration content="noSignal" />
-      <SessionErrorPanel session={session} onRetry={() => void mirror.startMirroring(quality)} />
+      <SessionErrorPanel session={session} onRetry={() => void mirror.retryMirroring()} />
     </MirrorPage>
   );
 }
