@@ -101,6 +101,15 @@ describe("address changes", () => {
     expect(app.getConnection()).toMatchObject({ tvId: app.getTv().id, host: NEW_HOST });
   });
 
+  it("keeps one address and link for a TV that answers from two addresses", async () => {
+    const app = await launchConnectedApp([createFakeDevice("mediaRenderer")]);
+    const { host } = app.getTv();
+    app.script.devices.push(createFakeDevice("mediaRenderer", { host: NEW_HOST }));
+    await advanceTime(3 * SEARCH_INTERVAL_MS);
+    expect(app.manager.tvs.getState()).toMatchObject([{ host }]);
+    expect(app.script.connectCalls).toHaveLength(1);
+  });
+
   it("sends nothing to another TV at a remembered TV's address", async () => {
     const firstApp = await launchConnectedApp(createTvServices());
     firstApp.script.devices.splice(0, 2, ...createTvServices("Other TV"));

@@ -5,7 +5,13 @@ import { toDiscoveredDevice, type Device } from "./deviceRecord";
 import { mergeTvs, removeReplacedDevices } from "./mergeTvs";
 import type { DeviceRegistry } from "./registry";
 
+const RECENT_SIGHTING_MS = 10_000;
+
 export type Sightings = ReturnType<typeof createSightings>;
+
+function wasSeenRecently(device: Device): boolean {
+  return device.isOnline && Date.now() - device.lastSeenAt < RECENT_SIGHTING_MS;
+}
 
 /**
  * Records what discovery reports and decides which TV each service belongs to. DHCP reassigns
@@ -59,8 +65,13 @@ export function createSightings(gateway: DeviceGateway, registry: DeviceRegistry
 
   async function recordSighting(discovered: DiscoveredDevice) {
     const { discoveryKey, host } = discovered;
-    const tvId = registry.getDevice(discoveryKey)?.tvId;
-    if (tvId) updatePresence(discovered);
+    const knownDevice = registry.getDevice(discoveryKey);
+    // A device on both Ethernet and Wi-Fi answers from two addresses, and keeps the first of them.
+    if (knownDevice && knownDevice.host !== host && wasSeenRecently(knownDevice)) {
+      if (await checkDevice(knownDevice)) return;
+    }
+    const tvId = knownDevice?.tvId;
+    if (knownDevice) updatePresence(discovered);
 
     const candidates = registry
       .getDevices()

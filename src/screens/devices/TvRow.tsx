@@ -43,6 +43,7 @@ export const TvRow = memo(function TvRow(props: TvRowProps) {
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <Tappable
+        testID="tv-row"
         onPress={() => onConnect(tv.id)}
         onLongPress={() => onShowOptions(tv)}
         style={styles.content}
