@@ -6,6 +6,7 @@ import { CastingProvider } from "../features/casting/context";
 import { DeviceManagerProvider } from "../features/devices/context";
 import { LibraryProvider } from "../features/library/context";
 import { MirrorProvider } from "../features/mirror/context";
+import { PhotoCasterProvider } from "../features/photos/context";
 import { RemoteProvider } from "../features/remote/context";
 import { SettingsStoreProvider } from "../features/settings/context";
 import { i18n } from "../i18n/instance";
@@ -32,11 +33,13 @@ export function FeatureProviders({ services, features, children }: FeatureProvid
           <DeviceManagerProvider value={features.deviceManager}>
             <LibraryProvider value={features.library}>
               <CastingProvider value={features.casting}>
-                <RemoteProvider value={features.remote}>
-                  <MirrorProvider value={features.mirror}>
-                    <AdSlotProvider value={services.adSlot ?? null}>{children}</AdSlotProvider>
-                  </MirrorProvider>
-                </RemoteProvider>
+                <PhotoCasterProvider value={features.photos}>
+                  <RemoteProvider value={features.remote}>
+                    <MirrorProvider value={features.mirror}>
+                      <AdSlotProvider value={services.adSlot ?? null}>{children}</AdSlotProvider>
+                    </MirrorProvider>
+                  </RemoteProvider>
+                </PhotoCasterProvider>
               </CastingProvider>
             </LibraryProvider>
           </DeviceManagerProvider>

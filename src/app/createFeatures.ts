@@ -3,6 +3,7 @@ import { createCasting } from "../features/casting/createCasting";
 import { createDeviceManager } from "../features/devices/deviceManager";
 import { createLibrary } from "../features/library/createLibrary";
 import { createMirrorController } from "../features/mirror/controller";
+import { createPhotoCaster } from "../features/photos/photoCaster";
 import { createRemoteController } from "../features/remote/remoteController";
 import { createSettingsStore } from "../features/settings/storage";
 import { openDatabase } from "../shared/storage/database";
@@ -18,6 +19,7 @@ export async function createFeatures(services: Services) {
   const library = createLibrary(dependencies);
   const casting = createCasting(dependencies);
   const { engine } = casting;
+  const photos = createPhotoCaster({ ...dependencies, engine });
   const remote = createRemoteController({ ...dependencies, casting });
   const mirror = services.mirror
     ? createMirrorController({ ...dependencies, services: services.mirror, engine })
@@ -30,7 +32,7 @@ export async function createFeatures(services: Services) {
     if (current.onboardingDone && !previous.onboardingDone) deviceManager.start();
   });
 
-  return { database, settings, deviceManager, library, casting, remote, mirror };
+  return { database, settings, deviceManager, library, casting, photos, remote, mirror };
 }
 
 export type Features = Awaited<ReturnType<typeof createFeatures>>;

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";
 
 import { AppText } from "./AppText";
@@ -55,6 +55,11 @@ export function Row({
   );
 }
 
+/** Holds a full-width control under a row. */
+export function RowAccessory({ children }: PropsWithChildren) {
+  return <View style={styles.accessory}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 64,
@@ -65,4 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  accessory: { paddingHorizontal: 14, paddingBottom: 14 },
 });

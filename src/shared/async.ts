@@ -29,6 +29,14 @@ export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
   });
 }
 
+/** Resolves once `signal` has aborted, to end the wait for work that cannot be cancelled. */
+export function waitForAbort(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) resolve();
+    else signal.addEventListener("abort", () => resolve());
+  });
+}
+
 /** Rejects with `createError()` if `promise` is still pending after `timeoutMs`. */
 export function withTimeout<Value>(
   promise: Promise<Value>,

@@ -14,6 +14,9 @@ import { MirrorScreen } from "../../screens/mirror/MirrorScreen";
 import { NowPlayingScreen } from "../../screens/nowPlaying/NowPlayingScreen";
 import { SessionNotices } from "../../screens/nowPlaying/SessionNotices";
 import { OnboardingScreen } from "../../screens/onboarding/OnboardingScreen";
+import { PhotoPickerScreen } from "../../screens/photoPicker/PhotoPickerScreen";
+import { PhotoNotices } from "../../screens/photoViewer/PhotoNotices";
+import { PhotoViewerScreen } from "../../screens/photoViewer/PhotoViewerScreen";
 import { RemoteNotices } from "../../screens/remote/RemoteNotices";
 import type { StackRoutes } from "../../screens/routes";
 import { AboutScreen } from "../../screens/settings/AboutScreen";
@@ -22,6 +25,13 @@ import { TabNavigator } from "./TabNavigator";
 import { useSessionLink } from "./useSessionLink";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  freezeOnBlur: true,
+  // On iOS 26 a swipe anywhere goes back by default, which would capture sliders and photo swipes.
+  fullScreenGestureEnabled: false,
+};
 
 function createNavigationTheme({ dark, palette }: SofabeamTheme): Theme {
   return {
@@ -57,7 +67,7 @@ export function AppNavigation({ onReady }: { onReady?(): void }) {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {isOnboardingDone ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -68,6 +78,8 @@ export function AppNavigation({ onReady }: { onReady?(): void }) {
               component={NowPlayingScreen}
               options={{ animation: "slide_from_bottom", animationDuration: 250 }}
             />
+            <Stack.Screen name="PhotoPicker" component={PhotoPickerScreen} />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
             <Stack.Screen name="Mirror" component={MirrorScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>
@@ -77,6 +89,7 @@ export function AppNavigation({ onReady }: { onReady?(): void }) {
       </Stack.Navigator>
       <ConnectionOverlay />
       <SessionNotices />
+      <PhotoNotices />
       <RemoteNotices />
     </NavigationContainer>
   );

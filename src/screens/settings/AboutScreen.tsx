@@ -38,7 +38,11 @@ export function AboutScreen() {
     <Page header={<PageHeader title={t("settings.about.title")} left={<BackButton />} />}>
       <PageScrollView contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}>
         <View style={styles.identity}>
-          <Image source={require("../../../assets/icon.png")} alt="" style={styles.icon} />
+          <Image
+            source={require("../../../assets/icon.png")}
+            accessibilityLabel=""
+            style={styles.icon}
+          />
           <AppText role="heading" variant="headline">
             {t("common.appName")}
           </AppText>

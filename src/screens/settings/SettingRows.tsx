@@ -1,11 +1,11 @@
 import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { ChoiceSheet } from "../../components/ChoiceSheet";
 import { ConfirmButtons } from "../../components/ConfirmButtons";
 import { Icon, type IconName } from "../../components/Icon";
-import { Row } from "../../components/Row";
+import { Row, RowAccessory } from "../../components/Row";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Sheet } from "../../components/Sheet";
 import { useToaster } from "../../components/Toast";
@@ -31,9 +31,9 @@ export function SegmentedRow<Value extends string | number>({
   return (
     <View>
       <Row icon={icon} title={title} />
-      <View style={styles.control}>
+      <RowAccessory>
         <SegmentedControl label={title} {...optionProps} />
-      </View>
+      </RowAccessory>
     </View>
   );
 }
@@ -100,5 +100,3 @@ export function ClearDataRow({ icon, action, onClear }: ClearDataRowProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ control: { paddingHorizontal: 14, paddingBottom: 14 } });
