@@ -12,16 +12,14 @@ import type { ReceiverReply, SenderRequest } from "./requests";
 import { createSenderRegistry, type IncomingRequest } from "./senders";
 
 const CAST_PORT = 8009;
-/** Values of the TXT key `ca` that real devices announce. Bit 0 is video output. */
-const CAPABILITY_BITS = { tv: "463365", speaker: "199172" };
+/** The TXT key `ca`: 1 is video output and 4 is audio output. */
+const CAPABILITY_BITS = String(1 | 4);
 
 const MEDIA_APP = { appId: "CC1AD845", displayName: "Default Media Receiver" };
 const OTHER_APP = { appId: "0A1B2C3D", displayName: "Another application" };
 const IDLE_SCREEN_APP = { appId: "E8C28D3C", displayName: "Backdrop", isIdleScreen: true };
 
 export interface CastQuirks {
-  /** Announces audio output only. */
-  isSpeaker?: boolean;
   /** Shows a prompt before every launch. */
   asksBeforeLaunch?: boolean;
   /** Reports the volume `controlType` as "fixed" and ignores levels. */
@@ -127,11 +125,10 @@ export async function startCastReceiver(
   const server = await createTlsServer({ requestCert: false }, senders.acceptSender);
   const { loopbackPort } = await tv.host.listen(server, CAST_PORT);
   const id = createUdn(`cast:${tv.name}`).replace(/uuid:|-/g, "");
-  const capabilityBits = CAPABILITY_BITS[quirks.isSpeaker ? "speaker" : "tv"];
   tv.host.advertiseDnsSd("googlecast", {
     instanceName: `Simulated-TV-${id}`,
     port: CAST_PORT,
-    txt: { id, fn: tv.name, md: "Simulated TV", ca: capabilityBits },
+    txt: { id, fn: tv.name, md: "Simulated TV", ca: CAPABILITY_BITS },
   });
 
   return {

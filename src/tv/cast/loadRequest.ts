@@ -4,7 +4,7 @@ const METADATA_TYPE_GENERIC = 0;
 const METADATA_TYPE_PHOTO = 4;
 const HLS_MIME_TYPE = "application/x-mpegURL";
 
-/** Cast has no sink list. These are the containers that Google documents for every receiver. */
+/** Cast has no sink list. These are the formats that Google documents; codecs vary by model. */
 export const CAST_MEDIA_SUPPORT: MediaSupport = {
   sinkMimeTypes: [
     "video/mp4",

@@ -44,6 +44,7 @@ export function createMediaControl(
       const session = await getSession();
       const { sessionId, transportId } = await launchPlayer(session);
       if (pendingMedia !== media) {
+        // A `stop` during the launch found no player to close.
         const isStopped = pendingMedia === null && controlledItem === null;
         if (isStopped) await session.requestReceiver({ type: "STOP", sessionId });
         throw new TvError("commandRejected", "Cast LOAD was superseded during the launch");

@@ -4,7 +4,11 @@ import { z } from "zod";
 import { parseJson } from "../../shared/json";
 
 const optionalString = z.string().optional().catch(undefined);
-const optionalNumber = z.number().nonnegative().optional().catch(undefined);
+const optionalKeyword = z.string().trim().toUpperCase().optional().catch(undefined);
+const numberSchema = z
+  .union([z.number(), z.string().min(1).transform(Number)])
+  .pipe(z.number().nonnegative());
+const optionalNumber = numberSchema.optional().catch(undefined);
 
 const applicationSchema = z.object({
   appId: z.string().catch(""),
@@ -21,15 +25,15 @@ const receiverStatusSchema = z.object({
       level: optionalNumber,
       muted: z.boolean().optional().catch(undefined),
       stepInterval: optionalNumber,
-      controlType: optionalString,
+      controlType: optionalKeyword,
     })
     .catch({}),
 });
 
 const mediaStatusSchema = z.object({
-  mediaSessionId: z.number(),
-  playerState: optionalString,
-  idleReason: optionalString,
+  mediaSessionId: numberSchema,
+  playerState: optionalKeyword,
+  idleReason: optionalKeyword,
   currentTime: optionalNumber,
   media: z.object({ contentId: optionalString, duration: optionalNumber }).catch({}),
 });

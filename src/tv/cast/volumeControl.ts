@@ -15,7 +15,7 @@ export function createVolumeStatus({ volume }: ReceiverStatus): VolumeStatus {
     level: Math.round(Math.min(volume.level ?? 0, 1) * maxLevel),
     maxLevel,
     isMuted: volume.muted ?? false,
-    isFixed: volume.controlType?.toLowerCase() === "fixed",
+    isFixed: volume.controlType === "FIXED",
   };
 }
 

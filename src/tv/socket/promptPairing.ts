@@ -15,7 +15,7 @@ const tokenCredentialSchema = z.object({
   /** Null for a token that was issued without TLS. */
   keyPin: z.string().nullable(),
 });
-export type TokenCredential = z.infer<typeof tokenCredentialSchema>;
+type TokenCredential = z.infer<typeof tokenCredentialSchema>;
 
 /** These TVs have separate Play and Pause buttons and no toggle. */
 export type Button = Exclude<RemoteKey, "PLAY_PAUSE"> | "PLAY" | "PAUSE";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { encodeCastFrame, NAMESPACES } from "../../../src/tv/cast/framing";
@@ -62,6 +62,12 @@ describe("media status", () => {
   test.each([null, -1, 0])("a live stream's duration of %s is unknown", (duration) => {
     const status = readItemStatus(JSON.stringify({ ...MEDIA_ENTRY, media: { duration } }));
     expect(status).toMatchObject({ positionMs: 12_346, durationMs: null });
+  });
+
+  test("numbers may be strings, and keywords may be in any case", () => {
+    const entry = { mediaSessionId: "1", playerState: "Paused", currentTime: "2.5" };
+    const expected = { state: "paused", positionMs: 2_500 };
+    expect(readItemStatus(JSON.stringify(entry))).toMatchObject(expected);
   });
 
   test("a late ending of the previous item does not replace the current one", () => {
