@@ -1,9 +1,14 @@
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { startSamsungRemote, type SamsungQuirks } from "../../../dev/tv/samsung/remote";
 import { waitForDialog } from "../../../dev/tv/socket/viewer";
 import { createPairedBed } from "../socket/support/remotes";
-import { encodeTextFrame } from "../socket/support/streams";
+import {
+  createMangledJsonArbitrary,
+  encodeTextFrame,
+  PROPERTY_OPTIONS,
+} from "../socket/support/streams";
 import { createTestBed, expectTvError } from "../socket/support/testBed";
 import { advanceClock, waitUntil } from "../socket/support/time";
 
@@ -22,9 +27,12 @@ test("saves a numeric token that the TV issues on an open connection as a string
   expect(issuedCredentials.at(-1)).toContain('"token":"1234"');
 });
 
-test("ignores messages that are not events", async () => {
+test("keeps its connection through mangled events", async () => {
   const { gateway, discoveryKey, sockets, waitForKeys } = await createBed();
-  sockets.injectData(Buffer.concat(["", "{", "null", '{"event":7}'].map(encodeTextFrame)));
+  const event = { event: "ms.channel.connect", data: { token: "1234", message: "text" } };
+  const jsonArbitrary = fc.oneof(createMangledJsonArbitrary(event), fc.json(), fc.string());
+  const messages = fc.sample(jsonArbitrary, PROPERTY_OPTIONS);
+  sockets.injectData(Buffer.concat(messages.map(encodeTextFrame)));
   await gateway.sendKey(discoveryKey, "OK");
   await waitForKeys(["OK"]);
   expect(sockets.getConnectionCount()).toBe(1);
