@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { Appearance, AppState, Linking, Platform } from "react-native";
 
+import type { Settings } from "../features/settings/types";
 import type { SystemServices } from "../shared/react/systemContext";
 import { createStore } from "../shared/store";
 import type { ForegroundMonitor, SystemSettings } from "../shared/system";
@@ -22,7 +23,7 @@ function createForegroundMonitor(): ForegroundMonitor {
   return store;
 }
 
-export function setSystemTheme(theme: "system" | "light" | "dark"): void {
+export function setSystemTheme(theme: Settings["theme"]): void {
   Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
 }
 

@@ -23,11 +23,16 @@ export function browseDnsSd(
   };
 }
 
+let hasCheckedAccess = false;
+
 export const localNetworkPermission: LocalNetworkPermission = {
   async checkAccess() {
+    // Android's prompt pauses and resumes the app, which triggers another check; prompt only once.
+    const request = !hasCheckedAccess;
+    hasCheckedAccess = true;
     const zeroconf = new Zeroconf();
     try {
-      return await zeroconf.checkLocalNetworkAccess({ type: ACCESS_CHECK_SERVICE_TYPE });
+      return await zeroconf.checkLocalNetworkAccess({ type: ACCESS_CHECK_SERVICE_TYPE, request });
     } catch {
       return "unknown";
     } finally {
