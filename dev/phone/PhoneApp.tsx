@@ -7,15 +7,18 @@ import { PageTheme } from "../page/PageTheme";
 import type { Phone } from "./createPhone";
 import { PermissionSheet } from "./PermissionSheet";
 import { SYSTEM_BAR_INSETS, SystemBars } from "./SystemBars";
+import { SystemSettingsSheet } from "./SystemSettingsSheet";
 
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
 /** The app, and what a phone's system draws over it. */
-export function PhoneApp({ phone, hasSystemBars }: { phone: Phone; hasSystemBars: boolean }) {
+export function PhoneApp({ phone, view }: { phone: Phone; view: string | null }) {
+  const hasSystemBars = view === "phone";
   return (
     <SafeAreaInsetsContext value={hasSystemBars ? SYSTEM_BAR_INSETS : NO_INSETS}>
       <App services={phone.services} />
       <PageTheme>
+        {view !== "app" && <SystemSettingsSheet isOpen={phone.isSettingsOpen} />}
         <PermissionSheet request={phone.permissionRequest} />
         {hasSystemBars && <SystemBars wifi={phone.services.wifi} />}
         {hasSystemBars && <CaptureNotification capture={phone.screenCapture} />}

@@ -11,7 +11,7 @@ export const mirror = {
     },
     sound: { title: "Sound stays on the phone", detail: "The TV gets only the picture" },
     delay: { title: "Expect a short delay", detail: "How long depends on the TV" },
-    otherApps: { title: "Open any app", detail: "Mirroring carries on when you leave Sofabeam" },
+    otherApps: { title: "Open any app", detail: "Mirroring carries on outside Sofabeam" },
     rotation: { title: "Turn your phone sideways", detail: "The picture gets bigger on the TV" },
     stopping: { title: "Stop from anywhere", detail: "Use the notification, or lock your phone" },
   },
@@ -32,8 +32,8 @@ export const mirror = {
       detail: "Screen sharing may be turned off on this phone. Try again.",
     },
     screenLocked: {
-      title: "Mirroring stopped when your phone locked",
-      detail: "Tap Start to carry on.",
+      title: "Mirroring stopped",
+      detail: "Your phone locked. Tap Start to carry on.",
     },
     endedBySystem: {
       title: "Your phone ended screen sharing",

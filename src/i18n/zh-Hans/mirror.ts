@@ -27,7 +27,7 @@ export const mirror: Translation<"mirror"> = {
       title: "无法请求共享屏幕",
       detail: "此手机可能已关闭屏幕共享。请重试。",
     },
-    screenLocked: { title: "手机已锁定，镜像已停止", detail: "点按“开始”以继续。" },
+    screenLocked: { title: "镜像已停止", detail: "手机已锁定。点按“开始”以继续。" },
     endedBySystem: { title: "手机已结束屏幕共享", detail: "点按“开始”以继续。" },
   },
   noTv: {

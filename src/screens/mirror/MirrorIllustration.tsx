@@ -5,6 +5,9 @@ import { Landscape } from "../../components/Landscape";
 import { Spinner } from "../../components/Spinner";
 import { createThemedStyles, radius, space } from "../../components/theme";
 
+/** From the bottom of the TV to the bottom of its stand. */
+const STAND_OFFSET = 15;
+
 interface MirrorIllustrationProps {
   content: "phoneScreen" | "spinner" | "noSignal";
 }
@@ -23,16 +26,16 @@ export function MirrorIllustration({ content }: MirrorIllustrationProps) {
               <Landscape scene="dawn" />
             </View>
           )}
+          <View style={styles.stand} />
         </View>
-        <View style={styles.stand} />
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  container: { flexGrow: 1, minHeight: 84, maxHeight: 198 },
-  content: { position: "absolute", inset: 0, alignItems: "center", gap: space.sm },
+  container: { flexGrow: 1, minHeight: 84, maxHeight: 198, marginVertical: space.xs },
+  content: { position: "absolute", inset: 0, alignItems: "center", paddingBottom: STAND_OFFSET },
   tv: {
     flex: 1,
     aspectRatio: 16 / 9,
@@ -42,5 +45,12 @@ const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.bezel,
   },
   phoneScreen: { height: "89%", aspectRatio: 9 / 19, borderRadius: 4, overflow: "hidden" },
-  stand: { width: 100, height: 7, borderRadius: radius.pill, backgroundColor: palette.bezel },
+  stand: {
+    position: "absolute",
+    bottom: -STAND_OFFSET,
+    width: "30%",
+    height: 7,
+    borderRadius: radius.pill,
+    backgroundColor: palette.bezel,
+  },
 }));
