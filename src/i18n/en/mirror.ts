@@ -45,10 +45,6 @@ export const mirror = {
     message: "Choose a TV that can show your phone’s screen.",
     action: "Go to Devices",
   },
-  unsupported: {
-    title: "Use Screen Mirroring",
-    message: "Open Control Centre, tap Screen Mirroring and choose your TV.",
-  },
   notification: {
     channelName: "Screen mirroring",
     title: "Mirroring to {{tvName}}",

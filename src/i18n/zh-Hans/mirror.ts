@@ -35,10 +35,6 @@ export const mirror: Translation<"mirror"> = {
     message: "请选择一台可显示手机屏幕的电视。",
     action: "前往“设备”",
   },
-  unsupported: {
-    title: "请使用系统的“屏幕镜像”",
-    message: "打开控制中心，点按“屏幕镜像”，然后选择你的电视。",
-  },
   notification: {
     channelName: "屏幕镜像",
     title: "正在镜像到 {{tvName}}",

@@ -21,7 +21,7 @@ export function MirrorScreen() {
   // A notice is shown during one visit to this screen.
   useEffect(() => () => mirror?.dismissNotice(), [mirror]);
 
-  if (!mirror) return <SystemMirroringMessage />;
+  if (!mirror) throw new Error("The Mirror route was opened without mirror services");
   if (session?.kind === "mirror") {
     return session.status === "error" ? (
       <FailedMirrorSession mirror={mirror} session={session} />
@@ -51,19 +51,6 @@ function NoTvMessage() {
         title={t("mirror.noTv.title")}
         message={t("mirror.noTv.message")}
         action={{ label: t("mirror.noTv.action"), onPress: openDevices }}
-      />
-    </MirrorPage>
-  );
-}
-
-function SystemMirroringMessage() {
-  const { t } = useTranslation();
-  return (
-    <MirrorPage>
-      <StatusMessage
-        icon="phone-portrait"
-        title={t("mirror.unsupported.title")}
-        message={t("mirror.unsupported.message")}
       />
     </MirrorPage>
   );
