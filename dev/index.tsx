@@ -41,7 +41,7 @@ async function showApp() {
   const host = await connectToHost(PHONE_SOCKET_PATH);
   const phone = createPhone(host, document.body);
   renderPage(host, {
-    app: <PhoneApp phone={phone} hasSystemBars={view === "phone"} />,
+    app: <PhoneApp phone={phone} view={view} />,
     page: view === null && <TvNotes />,
   });
 }

@@ -1,5 +1,5 @@
 import { parseCommandLine } from "./host/commandLine";
-import { startMetro } from "./host/expoCli";
+import { prebuildBundle, startMetro } from "./host/expoCli";
 import { startHostServer, type HostServer } from "./host/hostServer";
 import { scanMediaDirectory, scanSamples } from "./media/scanMedia";
 import { createLanNetwork } from "./network/lanNetwork";
@@ -26,6 +26,8 @@ async function main() {
   const mediaFiles = await (mediaDirectory ? scanMediaDirectory(mediaDirectory) : scanSamples());
   const metroUrl = await startMetro((exitCode) => shutDown(exitCode ?? 1));
   server = await startHostServer({ port, page: { metroUrl }, mediaFiles, lanNetwork });
+  console.log("Bundling the app. The first run can take a minute.");
+  await prebuildBundle(metroUrl);
   console.log(`\nSofabeam is running at ${server.url}\nPress Ctrl-C to stop.\n`);
 }
 

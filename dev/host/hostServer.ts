@@ -1,5 +1,4 @@
 import express from "express";
-import { createProxyServer } from "http-proxy-3";
 import { randomUUID } from "node:crypto";
 import { createServer } from "node:http";
 
@@ -7,6 +6,7 @@ import { LOOPBACK_ADDRESS, startServer } from "../network/servers";
 import { SIMULATION_COOKIE } from "../rpc/endpoints";
 import { DEFAULT_TVS } from "../tv/tvConfigs";
 import { createMediaRoutes } from "./mediaRoutes";
+import { createProxy } from "./proxy";
 import { getSimulationId, isTrustedRequest } from "./requests";
 import { createRpcServer } from "./rpcServer";
 import type { SimulationOptions } from "./simulation";
@@ -32,7 +32,7 @@ export async function startHostServer({
 }: HostServerOptions): Promise<HostServer> {
   const simulations = createSimulationRegistry(simulationOptions);
   const rpcServer = createRpcServer(simulations, simulationOptions.lanNetwork ? [] : DEFAULT_TVS);
-  const metroProxy = "metroUrl" in page ? createProxyServer({ target: page.metroUrl }) : null;
+  const metroProxy = "metroUrl" in page ? createProxy({ target: page.metroUrl }) : null;
 
   const app = express();
   app.use((request, response, next) => {

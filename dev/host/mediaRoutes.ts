@@ -1,7 +1,7 @@
 import { Router } from "express";
-import { createProxyServer } from "http-proxy-3";
 import type { IncomingMessage } from "node:http";
 
+import { createProxy } from "./proxy";
 import { getSimulationId } from "./requests";
 import { sendFile } from "./sendFile";
 import type { SimulationRegistry } from "./simulationRegistry";
@@ -12,7 +12,7 @@ const NO_CONTENT = 204;
 /** Serves the phone's library, and what each TV has loaded, to the page. */
 export function createMediaRoutes(simulations: SimulationRegistry): Router {
   const router = Router();
-  const proxy = createProxyServer({ ignorePath: true, changeOrigin: true });
+  const proxy = createProxy({ ignorePath: true, changeOrigin: true });
   const findSimulation = (request: IncomingMessage) =>
     simulations.findSimulation(getSimulationId(request));
 

@@ -79,7 +79,7 @@ function TvSwitches({ tv }: { tv: TvState }) {
   );
 }
 
-function PhoneSwitches() {
+export function PhoneSwitches() {
   const { setSwitches } = useHost().controls;
   const { switches } = useSimulationState();
   return (

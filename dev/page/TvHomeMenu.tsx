@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.xs,
     borderRadius: radius.md,
-    backgroundColor: darkPalette.imageScrim,
+    backgroundColor: darkPalette.card,
   },
   focusedTile: { backgroundColor: darkPalette.text, transform: [{ scale: 1.05 }] },
 });

@@ -48,6 +48,12 @@ export function createPhone(host: HostClient, screenElement: HTMLElement) {
   const { liveStreamServer, ...hostServices } = connectHostServices(host.socket);
   const screenCapture = createScreenCaptureStandIn(() => screenElement);
   const permissionRequest = createStore<Deferred<MediaPermission> | null>(null);
+  const isSettingsOpen = createStore(false);
+
+  function openSystemSettings(methodName: string) {
+    isSettingsOpen.setState(true);
+    return reportCall(methodName, []);
+  }
 
   function showPermissionDialog() {
     const answer = permissionRequest.getState() ?? createDeferred<MediaPermission>();
@@ -66,8 +72,8 @@ export function createPhone(host: HostClient, screenElement: HTMLElement) {
       checkAccess: async () => host.state.getState().switches.localNetworkAccess,
     },
     systemSettings: {
-      openAppSettings: () => reportCall("systemSettings.openAppSettings", []),
-      openWifiSettings: () => reportCall("systemSettings.openWifiSettings", []),
+      openAppSettings: () => openSystemSettings("systemSettings.openAppSettings"),
+      openWifiSettings: () => openSystemSettings("systemSettings.openWifiSettings"),
     },
     backgroundTask: {
       start: (notification) => reportCall("backgroundTask.start", [notification]),
@@ -82,5 +88,5 @@ export function createPhone(host: HostClient, screenElement: HTMLElement) {
     adSlot: placeholderAdSlot,
     ...globalThis.sofabeamServiceOverrides,
   };
-  return { services, screenCapture, permissionRequest };
+  return { services, screenCapture, permissionRequest, isSettingsOpen };
 }

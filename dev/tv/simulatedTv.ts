@@ -67,7 +67,7 @@ export async function createSimulatedTv(
     updateScreen({ isPoweredOn, dialog: null });
   }
 
-  function togglePlayback() {
+  function togglePause() {
     if (player.getPlayback().state === "playing") player.pause();
     else player.play();
   }
@@ -88,7 +88,7 @@ export async function createSimulatedTv(
 
     pressKey(key) {
       if (key === "POWER") setPower(!screen.getState().isPoweredOn);
-      else if (key === "PLAY_PAUSE") togglePlayback();
+      else if (key === "PLAY_PAUSE") togglePause();
       else screen.setState(applyKey(screen.getState(), key));
       keys.emit(key);
     },

@@ -1,24 +1,25 @@
 import { once } from "node:events";
 import { writeFile } from "node:fs/promises";
-import { get, type IncomingMessage, type OutgoingHttpHeaders } from "node:http";
+import { createServer, get, type IncomingMessage, type OutgoingHttpHeaders } from "node:http";
 import { Server } from "node:net";
 import path from "node:path";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
-import { WebSocket } from "ws";
+import { WebSocket, WebSocketServer } from "ws";
 
 import { connectToSimulation } from "../../dev/browser/simulationClient";
 import { startHostServer } from "../../dev/host/hostServer";
+import { startServer } from "../../dev/network/servers";
 import { connectHostServices } from "../../dev/phone/hostServices";
 import { PHONE_SOCKET_PATH } from "../../dev/rpc/endpoints";
 import { isTvError } from "../../src/tv/errors";
 import { createTemporaryDirectory } from "./temporaryDirectory";
 
-async function startHost() {
+async function startHost(metroUrl?: string) {
   const buildDirectory = await createTemporaryDirectory();
   await writeFile(path.join(buildDirectory, "index.html"), "page");
   const server = await startHostServer({
     port: 0,
-    page: { buildDirectory },
+    page: metroUrl ? { metroUrl } : { buildDirectory },
     mediaFiles: { video: [], photo: [] },
   });
   onTestFinished(server.close);
@@ -96,6 +97,18 @@ describe("the dev host", () => {
     await expect
       .poll(() => getStatus(fileServerUrl).catch((error) => error.code))
       .toBe("ECONNREFUSED");
+  });
+
+  it("keeps serving after a browser resets its hot reload socket", async () => {
+    const metroServer = createServer((_, response) => response.end());
+    const metroSocket = once(new WebSocketServer({ server: metroServer }), "connection");
+    const metro = await startServer(metroServer);
+    onTestFinished(metro.close);
+    const url = await startHost(`http://127.0.0.1:${metro.port}`);
+    const [response] = await once(new WebSocket(`${url}/hot`), "upgrade");
+    response.socket.resetAndDestroy();
+    await once((await metroSocket)[0], "close");
+    expect(await getStatus(url)).toBe(200);
   });
 
   it("gives each cookie a simulation of its own", async () => {

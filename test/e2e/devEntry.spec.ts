@@ -36,7 +36,7 @@ test.describe("the dev page in a wide window", () => {
     await app.open({ view: "auto", tvs: [TV_NAME] });
     await setSwitch(page, "TV playback", "Error");
     await castVideo(getPhone(page));
-    await expect(getTvPanel(page).getByText("Can’t play this")).toBeVisible();
+    await expect(getPhone(page).getByRole("button", { name: "Retry" })).toBeVisible();
   });
 
   test("moves the focus of the home menu when the TV receives a key", async ({ app, page }) => {
@@ -64,6 +64,16 @@ test.describe("the dev page at phone width", () => {
     await expect(page.getByRole("dialog")).toBeVisible();
     await page.getByRole("button", { name: "Allow" }).click();
     await expect.poll(async () => Object.keys(await app.readSecrets())).not.toEqual([]);
+  });
+
+  test("offers the phone's switches when the app opens the system settings", async ({
+    app,
+    page,
+  }) => {
+    await app.open({ view: "auto", isWifiOn: false });
+    await page.getByRole("button", { name: "Wi-Fi settings" }).click();
+    await setSwitch(page, "Wi-Fi", "On");
+    await expect(page.getByText(TV_NAME)).toBeVisible();
   });
 
   test("keeps the TV's pairing across a reload", async ({ app, page }) => {
