@@ -34,10 +34,7 @@ export async function sendHttpRequest(
 
   // The timeout option of axios does not bound a response whose body keeps arriving slowly.
   const controller = new AbortController();
-  const abortRequest = () => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  signal?.addEventListener("abort", abortRequest);
-  if (signal?.aborted) abortRequest();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
 
   try {
     const response = await network.http.request<string>({
@@ -50,7 +47,7 @@ export async function sendHttpRequest(
       maxContentLength: MAX_RESPONSE_BYTES,
       maxRedirects: 0,
       validateStatus: null,
-      signal: controller.signal,
+      signal: signal ? AbortSignal.any([signal, controller.signal]) : controller.signal,
     });
     return { status: response.status, body: response.data };
   } catch (cause) {
@@ -61,7 +58,8 @@ export async function sendHttpRequest(
     throw new TvError("unreachable", `No response from ${deviceUrl}`, { cause });
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener("abort", abortRequest);
+    // Expo's AbortSignal.any keeps a listener on `signal` until one of its sources aborts.
+    controller.abort();
   }
 }
 

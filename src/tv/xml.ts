@@ -16,6 +16,9 @@ interface ParsedNode {
   [name: string]: string | ParsedNode[];
 }
 
+/** Parsing blocks the JavaScript thread. A large service description has about 1,000 tags. */
+const MAX_TAG_COUNT = 10_000;
+
 const parser = new XMLParser({
   preserveOrder: true,
   removeNSPrefix: true,
@@ -41,6 +44,9 @@ function createElement(name: string, nodes: ParsedNode[]): XmlElement {
 
 /** Returns the document node, whose children are the top-level elements. Drops attributes. */
 export function parseXml(xml: string): XmlElement {
+  if (xml.split("<", MAX_TAG_COUNT + 1).length > MAX_TAG_COUNT) {
+    throw new TvError("invalidResponse", `Response has ${MAX_TAG_COUNT} or more XML tags`);
+  }
   try {
     return createElement("", parser.parse(xml));
   } catch (cause) {

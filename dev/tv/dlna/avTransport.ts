@@ -21,7 +21,12 @@ function getTransportState({ state, media }: SimulatedPlayback, quirks: DlnaQuir
   }
 }
 
-function getPositionInfo(playback: SimulatedPlayback, quirks: DlnaQuirks) {
+function getPositionInfo(
+  playback: SimulatedPlayback,
+  ignoredUrl: string | null,
+  quirks: DlnaQuirks,
+) {
+  const hidesUri = playback.media?.kind === "photo" && quirks.needsSecondPlayForPhoto;
   const hasResetTimes = playback.state === "ended" && quirks.endState !== "PLAYING";
   const formatTime = (timeMs: number) => {
     const reportedMs = hasResetTimes ? 0 : Math.round(timeMs);
@@ -31,7 +36,7 @@ function getPositionInfo(playback: SimulatedPlayback, quirks: DlnaQuirks) {
   return {
     Track: playback.media ? 1 : 0,
     TrackDuration: formatTime(playback.durationMs ?? 0),
-    TrackURI: playback.media?.url ?? "",
+    TrackURI: hidesUri ? "" : (ignoredUrl ?? playback.media?.url ?? ""),
     RelTime: formatTime(playback.positionMs),
     AbsTime: "NOT_IMPLEMENTED",
   };
@@ -40,6 +45,7 @@ function getPositionInfo(playback: SimulatedPlayback, quirks: DlnaQuirks) {
 export function createAvTransportActions(tv: SimulatedTv, quirks: DlnaQuirks): ActionHandlers {
   const { player } = tv;
   let transitionEndsAt = 0;
+  let ignoredUrl: string | null = null;
   let isSeekable = true;
   let photoPlayCount = 0;
 
@@ -53,6 +59,8 @@ export function createAvTransportActions(tv: SimulatedTv, quirks: DlnaQuirks): A
         if (quirks.loadBeforeStop === "ignored") return;
         throw new ActionFault(quirks.loadBeforeStop);
       }
+      ignoredUrl = quirks.ignoresLoadWhilePaused && getState() === "paused" ? url : null;
+      if (ignoredUrl) return;
       const media = readMediaMetadata(url, metadata);
       if (metadata && quirks.acceptedMimeTypes?.includes(media.mimeType) === false) {
         throw new ActionFault(714);
@@ -95,7 +103,7 @@ export function createAvTransportActions(tv: SimulatedTv, quirks: DlnaQuirks): A
       player.stop();
     },
 
-    GetPositionInfo: () => getPositionInfo(player.getPlayback(), quirks),
+    GetPositionInfo: () => getPositionInfo(player.getPlayback(), ignoredUrl, quirks),
 
     GetTransportInfo: () => ({
       CurrentTransportState: isTransitioning()

@@ -23,6 +23,8 @@ export interface DlnaQuirks {
 
   /** What SetAVTransportURI does until the previous item has been stopped: fail, or nothing. */
   loadBeforeStop?: 701 | 705 | "ignored";
+  /** While paused, acknowledges a new URI and reports it, but keeps the previous video. */
+  ignoresLoadWhilePaused?: boolean;
   /** Stays TRANSITIONING for this long after Stop, and answers 701 to a load meanwhile. */
   stopDurationMs?: number;
   /** Stays TRANSITIONING for this long after a load, and answers 701 to Play meanwhile. */
@@ -42,7 +44,7 @@ export interface DlnaQuirks {
   /** Reports PLAYING but never leaves 0:00. */
   isStuckAtStart?: boolean;
   reportsPhotoAsStopped?: boolean;
-  /** Shows its first photo only on a second Play. */
+  /** Shows its first photo only on a second Play, and reports no URI for a photo. */
   needsSecondPlayForPhoto?: boolean;
 
   /** Acknowledges SetVolume without applying it, like a TV that feeds a soundbar. */

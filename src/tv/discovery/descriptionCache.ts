@@ -1,9 +1,11 @@
+import { isTvError } from "../errors";
 import type { DiscoveredDevice } from "../types";
 
 /** A description is fetched again after this time, so that a renamed TV shows its new name. */
 const DESCRIPTION_TTL_MS = 60_000;
 /** A TV that is starting up answers searches before it serves its description. */
-const FAILURE_TTL_MS = 2_000;
+const UNREACHABLE_TTL_MS = 500;
+const INVALID_RESPONSE_TTL_MS = 5_000;
 
 const MAX_ENTRIES = 1_000;
 /** Keeps one host that floods replies from filling the cache. */
@@ -45,8 +47,11 @@ export function createDescriptionCache() {
     const entry: CacheEntry = {
       host,
       expiresAt: Date.now() + DESCRIPTION_TTL_MS,
-      device: describeDevice().catch(() => {
-        entry.expiresAt = Date.now() + FAILURE_TTL_MS;
+      device: describeDevice().catch((error: unknown) => {
+        const ttlMs = isTvError(error, "unreachable")
+          ? UNREACHABLE_TTL_MS
+          : INVALID_RESPONSE_TTL_MS;
+        entry.expiresAt = Date.now() + ttlMs;
         return null;
       }),
     };

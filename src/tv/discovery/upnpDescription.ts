@@ -4,6 +4,8 @@ import type { TvNetwork } from "../network";
 import type { SsdpResponse } from "../protocol";
 import { findChildren, findDescendants, getChildText, parseXml, type XmlElement } from "../xml";
 
+const MAX_NAME_LENGTH = 128;
+
 export interface UpnpService {
   /** As declared, such as `urn:schemas-upnp-org:service:AVTransport:2`. */
   type: string;
@@ -32,11 +34,12 @@ function readService(element: XmlElement, host: string, baseUrl: string): UpnpSe
 }
 
 function readDevice(element: XmlElement, host: string, baseUrl: string): UpnpDevice {
+  const name = getChildText(element, "friendlyName") || getChildText(element, "modelName") || host;
   return {
     udn: getChildText(element, "UDN")
       .toLowerCase()
       .replace(/^uuid:/, ""),
-    name: getChildText(element, "friendlyName") || getChildText(element, "modelName") || host,
+    name: name.replace(/[ \t\r\n]+/g, " ").slice(0, MAX_NAME_LENGTH),
     services: findChildren(element, "serviceList")
       .flatMap((serviceList) => findChildren(serviceList, "service"))
       .flatMap((service) => readService(service, host, baseUrl) ?? []),

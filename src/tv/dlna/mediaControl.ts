@@ -10,6 +10,8 @@ import { isUpnpFault, UPNP_ERROR } from "./soap";
 /** Time that a renderer gets to carry out a command that it has already acknowledged. */
 const TRANSITION_TIMEOUT_MS = 3_000;
 const TRANSITION_POLL_INTERVAL_MS = 100;
+/** Kodi plays a video behind its home menu if the video follows Stop sooner than this. */
+const STOP_SETTLE_MS = 300;
 
 /** Loads and plays media on renderers that disagree about the order of AVTransport actions. */
 export function createMediaControl(
@@ -17,11 +19,11 @@ export function createMediaControl(
   support: MediaSupport,
   signal: AbortSignal,
 ): MediaControl {
-  // An unnecessary Stop blanks the screen between photos and makes Kodi play behind its menu,
-  // so it is sent only to a renderer that has shown that it needs one.
+  // Stop blanks the screen between items, so a renderer gets it only after showing that it must.
   let needsStopBeforeLoad = false;
   let unplayedMedia: TvMedia | null = null;
   let isShowingPhoto = false;
+  let stoppedAt = -Infinity;
 
   /** Resolves with false if `isDone` is still false after the transition timeout. */
   async function pollUntil(isDone: () => Promise<boolean>): Promise<boolean> {
@@ -33,8 +35,16 @@ export function createMediaControl(
     return true;
   }
 
+  async function sendStop() {
+    await transport.stop();
+    stoppedAt = performance.now();
+  }
+
   /** Offers each spelling of the MIME type, then no metadata at all. */
   async function setMedia(media: TvMedia) {
+    const settleMs = stoppedAt + STOP_SETTLE_MS - performance.now();
+    if (settleMs > 0 && media.kind !== "photo") await sleep(settleMs, signal);
+
     for (const mimeType of [media.mimeType, ...getMimeTypeAliases(media.mimeType)]) {
       try {
         return await transport.setUri(media.url, buildDidlLite({ ...media, mimeType }));
@@ -46,20 +56,23 @@ export function createMediaControl(
   }
 
   async function stopThenSetMedia(media: TvMedia) {
-    await awaitOptionalRequest(transport.stop());
+    await awaitOptionalRequest(sendStop());
     await pollUntil(async () => ["stopped", "failed"].includes(await transport.getState()));
     await setMedia(media);
-    needsStopBeforeLoad = true;
   }
 
   async function load(media: TvMedia) {
     unplayedMedia = null;
+    // While paused, gmediarender accepts a new URI and then resumes the previous video.
+    const needsStop =
+      needsStopBeforeLoad || (!isShowingPhoto && (await transport.getState()) === "paused");
     try {
-      await (needsStopBeforeLoad ? stopThenSetMedia(media) : setMedia(media));
+      await (needsStop ? stopThenSetMedia(media) : setMedia(media));
     } catch (error) {
       const { transitionNotAvailable, transportLocked } = UPNP_ERROR;
       if (!isUpnpFault(error, transitionNotAvailable, transportLocked)) throw error;
       await stopThenSetMedia(media);
+      needsStopBeforeLoad = true;
     }
     unplayedMedia = media;
   }
@@ -91,13 +104,14 @@ export function createMediaControl(
     // Some renderers acknowledge a new URI while playing, and then ignore it.
     if (!needsStopBeforeLoad && !(await pollUntil(() => hasLeftPreviousMedia(media)))) {
       await stopThenSetMedia(media);
+      needsStopBeforeLoad = true;
       await playWhenReady();
     }
 
     const isFirstPhoto = media.kind === "photo" && !isShowingPhoto;
     isShowingPhoto = media.kind === "photo";
-    // Kodi opens its picture viewer only on a second Play.
-    if (isFirstPhoto && (await transport.getState()) === "stopped") {
+    // The first Play only opens Kodi's picture viewer, which stays empty until a second one.
+    if (isFirstPhoto && (await transport.getStatus()).url !== media.url) {
       await awaitOptionalRequest(transport.play());
     }
   }
@@ -111,7 +125,7 @@ export function createMediaControl(
   async function stop() {
     isShowingPhoto = false;
     try {
-      await transport.stop();
+      await sendStop();
     } catch (error) {
       // Some renderers answer 701 when they have stopped already.
       if (!isUpnpFault(error, UPNP_ERROR.transitionNotAvailable)) throw error;

@@ -5,6 +5,7 @@ import {
   type UpnpService,
 } from "../discovery/upnpDescription";
 import { getChildText } from "../xml";
+import { awaitOptionalRequest } from "./optionalRequest";
 import { parseSinkList } from "./sinkList";
 import { callSoapAction, type SoapTarget } from "./soap";
 
@@ -41,14 +42,14 @@ export async function fetchRenderer(
   return findRenderer(await fetchUpnpDescription(network, { host, location }, signal));
 }
 
-/** Empty when the renderer gives no sink list, for whatever reason: it may still play. */
+/** Empty when the renderer gives no sink list. */
 export async function fetchSinkMimeTypes(
   target: SoapTarget,
   renderer: Renderer,
 ): Promise<string[]> {
   if (!renderer.connectionManager) return [];
-  return callSoapAction(target, renderer.connectionManager, "GetProtocolInfo").then(
-    (result) => parseSinkList(getChildText(result, "Sink")),
-    () => [],
+  const result = await awaitOptionalRequest(
+    callSoapAction(target, renderer.connectionManager, "GetProtocolInfo"),
   );
+  return result ? parseSinkList(getChildText(result, "Sink")) : [];
 }
