@@ -10,6 +10,7 @@ export const SESSION_ERROR_CODES = [
   "noPicture",
   "fileMissing",
   "downloadFailed",
+  "photoUnreadable",
   "permissionDenied",
   "captureFailed",
   "serverFailed",

@@ -27,9 +27,9 @@ export const playback = {
   queue: {
     title: "Queue",
     upNext: "Up next · {{number}} of {{total}}",
-    nextInList: "Up next · when you tap Next",
+    nextInList: "Up next in your list",
     automatic: "These play one after another.",
-    manual: "The next video plays only when you choose it.",
+    manual: "Each plays only when you choose it.",
     current: "Now playing",
     edit: "Edit",
     done: "Done",
@@ -65,7 +65,7 @@ export const playback = {
     },
     wifiLost: {
       title: "Wi-Fi connection lost",
-      message: "Join the same Wi-Fi as {{tv}}, then retry to carry on where you were.",
+      message: "Join the same Wi-Fi as {{tv}}, then retry to carry on.",
     },
     addressChanged: {
       title: "This phone’s network changed",
@@ -96,6 +96,10 @@ export const playback = {
       title: "Couldn’t download from iCloud",
       message:
         "{{item}} is only in iCloud. Check your internet connection and free space, then retry.",
+    },
+    photoUnreadable: {
+      title: "Can’t open this photo",
+      message: "{{item}} is damaged, deleted or still in iCloud. Choose another one.",
     },
     permissionDenied: {
       title: "Sofabeam can’t open this file",

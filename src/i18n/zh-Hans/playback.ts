@@ -19,7 +19,7 @@ export const playback: Translation<"playback"> = {
     paused: "已在 {{tv}} 上暂停",
   },
   formatWarning: "{{tv}} 可能无法播放 {{format}} 视频",
-  keepOpen: "请保持 Sofabeam 打开：电视从这部手机读取视频，屏幕会保持常亮。",
+  keepOpen: "电视从本机读取视频，请保持应用打开、屏幕常亮。",
   volume: {
     label: "电视音量",
     down: "调低音量",
@@ -29,7 +29,7 @@ export const playback: Translation<"playback"> = {
   queue: {
     title: "播放队列",
     upNext: "接下来 · 第 {{number}} 个，共 {{total}} 个",
-    nextInList: "接下来 · 点按“下一个”后播放",
+    nextInList: "列表中的下一个",
     automatic: "这些视频会依次播放。",
     manual: "下一个视频只在你选择后播放。",
     current: "正在播放",
@@ -96,6 +96,10 @@ export const playback: Translation<"playback"> = {
     downloadFailed: {
       title: "无法从 iCloud 下载",
       message: "{{item}}只存在于 iCloud。请检查网络连接和可用空间，然后重试。",
+    },
+    photoUnreadable: {
+      title: "无法打开这张照片",
+      message: "{{item}}已损坏、已删除或仍在 iCloud 中，请另选一张。",
     },
     permissionDenied: {
       title: "Sofabeam 无法打开这个文件",

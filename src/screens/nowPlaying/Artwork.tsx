@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { MediaThumbnail } from "../../components/library/MediaThumbnail";
 import { createThemedStyles, radius } from "../../components/theme";
@@ -7,7 +7,7 @@ import type { MediaAsset } from "../../features/library/types";
 
 const ASPECT_RATIO = 16 / 9;
 
-/** 16:9 where there is room. On a short screen it is cropped, so the controls stay in view. */
+/** Full width where there is room. On a short screen it shrinks, so the controls stay in view. */
 export function Artwork({ video }: { video: MediaAsset }) {
   const styles = useStyles();
   const [maxHeight, setMaxHeight] = useState<number>();
@@ -16,18 +16,19 @@ export function Artwork({ video }: { video: MediaAsset }) {
       onLayout={({ nativeEvent }) => setMaxHeight(nativeEvent.layout.width / ASPECT_RATIO)}
       style={[styles.frame, { maxHeight }]}
     >
-      <MediaThumbnail asset={video} style={[StyleSheet.absoluteFill, styles.picture]} />
+      <MediaThumbnail asset={video} style={styles.picture} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  frame: {
-    // Takes the free height ahead of its siblings, until `maxHeight` stops it.
-    flexGrow: 100,
-    minHeight: 72,
+  // Takes the free height ahead of its siblings, until `maxHeight` stops it.
+  frame: { flexGrow: 100, minHeight: 72, alignItems: "center" },
+  picture: {
+    position: "absolute",
+    height: "100%",
+    aspectRatio: ASPECT_RATIO,
     borderRadius: radius.xl,
     boxShadow: `0 10px 24px ${palette.shadow}`,
   },
-  picture: { borderRadius: radius.xl },
 }));

@@ -1,5 +1,5 @@
-import { StackActions, useIsFocused, useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,8 +10,8 @@ import { RoundButton } from "../../components/RoundButton";
 import { SessionErrorPanel } from "../../components/SessionErrorPanel";
 import { space } from "../../components/theme";
 import { useCasting } from "../../features/casting/context";
-import { useSession, type SessionSummary } from "../../features/casting/hooks";
 import { getCurrentVideo } from "../../features/casting/video/videoQueue";
+import { useDisplayedSession } from "../useDisplayedSession";
 import { Artwork } from "./Artwork";
 import { QueueSheet } from "./QueueSheet";
 import { SeekBar } from "./SeekBar";
@@ -20,27 +20,11 @@ import { UpNextCard } from "./UpNextCard";
 import { VideoHeading } from "./VideoHeading";
 import { VolumeControl } from "./VolumeControl";
 
-/** Closes the screen when the video session ends, and keeps its last state for the transition. */
-function useDisplayedSession(): SessionSummary | null {
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const session = useSession();
-  const videoSession = session?.kind === "video" ? session : null;
-  const [displayedSession, setDisplayedSession] = useState(videoSession);
-  if (videoSession && videoSession !== displayedSession) setDisplayedSession(videoSession);
-
-  const shouldClose = isFocused && !videoSession;
-  useEffect(() => {
-    if (shouldClose) navigation.goBack();
-  }, [navigation, shouldClose]);
-  return displayedSession;
-}
-
 export function NowPlayingScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { engine } = useCasting();
-  const session = useDisplayedSession();
+  const session = useDisplayedSession("video");
   const [isQueueOpen, setIsQueueOpen] = useState(false);
   if (!session) return <Page />;
 

@@ -16,9 +16,9 @@ function getRowLayout(_: unknown, index: number) {
   return { index, length: QUEUE_ROW_HEIGHT, offset: index * QUEUE_ROW_HEIGHT };
 }
 
-/** One row above the current video, but never so far that the list cannot fill its height. */
+/** One row above the current video, or the first whole row when the list is at its end. */
 function getFirstVisibleIndex({ items, currentIndex }: VideoQueue): number {
-  return Math.max(Math.min(currentIndex - 1, items.length - VISIBLE_ROW_COUNT), 0);
+  return Math.max(Math.min(currentIndex - 1, items.length - VISIBLE_ROW_COUNT + 1), 0);
 }
 
 export function QueueSheet({ queue, onClose }: { queue: VideoQueue; onClose(): void }) {
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
   hint: { flex: 1 },
   list: {
     flexGrow: 0,
-    maxHeight: VISIBLE_ROW_COUNT * QUEUE_ROW_HEIGHT,
+    // The last row is cut in half to show that the list scrolls.
+    maxHeight: (VISIBLE_ROW_COUNT - 0.5) * QUEUE_ROW_HEIGHT,
     marginHorizontal: -space.sm,
   },
 });

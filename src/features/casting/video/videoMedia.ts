@@ -1,3 +1,4 @@
+import { waitForAbort } from "../../../shared/async";
 import { createPathToken, type GetRandomBytes } from "../../../shared/random";
 import { getDlnaHeaders } from "../../../tv/dlna/contentFeatures";
 import { matchSinkMimeType } from "../../../tv/mimeTypes";
@@ -20,17 +21,17 @@ export interface VideoMediaServices {
 }
 
 /** The system cannot cancel the download, so an abort only stops the wait. */
-function downloadVideo(
+async function downloadVideo(
   { mediaLibrary }: VideoMediaServices,
   video: MediaAsset,
   signal: AbortSignal,
 ): Promise<FileLookup> {
-  return new Promise((resolve, reject) => {
-    signal.addEventListener("abort", () => resolve({ status: "inCloud" }));
-    mediaLibrary
-      .downloadFile(video)
-      .then(resolve, (cause: unknown) => reject(new SessionError("downloadFailed", { cause })));
-  });
+  try {
+    const file = await Promise.race([mediaLibrary.downloadFile(video), waitForAbort(signal)]);
+    return file ?? { status: "inCloud" };
+  } catch (cause) {
+    throw new SessionError("downloadFailed", { cause });
+  }
 }
 
 /**
