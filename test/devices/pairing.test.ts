@@ -173,6 +173,16 @@ describe("automatic connects", () => {
     expect(app.failures).toEqual([]);
   });
 
+  it("do not discard a pairing request that is made while they run", async () => {
+    const { app: firstApp, remote } = await completePairing();
+    remote.validCredential = null;
+    remote.connectDelayMs = 1_000;
+    const app = await relaunchApp(firstApp);
+    void app.manager.connectRemote();
+    await advanceTime(2_000);
+    expect(app.getPairingStep()?.kind).toBe("offer");
+  });
+
   it("do not pair with a remote that is discovered long after the tap", async () => {
     const app = await launchApp([createFakeDevice("mediaRenderer")]);
     await app.tapTv();

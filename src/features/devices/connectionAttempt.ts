@@ -107,7 +107,13 @@ export function createConnectionAttempt(
   const subscriptions = [sightings.subscribe(handleSighting), links.subscribe(handleLinksChanged)];
   const openMediaLinks = () => openServices((device) => !isRemote(device), false);
   const mediaLinksSettled = openMediaLinks().finally(() => (isOpeningMediaLinks = false));
-  void openServices(isRemote, isUserInitiated);
+  const remoteLinkSettled = openServices(isRemote, isUserInitiated);
+
+  async function openRemoteLink() {
+    // The task of an automatic connect does not pair, so joining it would lose this request.
+    if (!isUserInitiated) await remoteLinkSettled;
+    if (!signal.aborted) await openServices(isRemote, true);
+  }
 
   return {
     tvId,
@@ -119,7 +125,7 @@ export function createConnectionAttempt(
     isInFlight: () => !isConnected || isOpeningMediaLinks,
     getLinks: links.getState,
     openMediaLinks,
-    openRemoteLink: () => openServices(isRemote, true),
+    openRemoteLink,
     offerPairing(device: Device, lossReason: PairingLossReason) {
       if (hasLink(device)) void runTask(device, true, () => offerPairing(device, lossReason));
     },

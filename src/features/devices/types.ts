@@ -16,7 +16,7 @@ export const DEVICE_STATES = [
   "disconnected",
   "failed",
 ] as const;
-export type DeviceState = (typeof DEVICE_STATES)[number];
+type DeviceState = (typeof DEVICE_STATES)[number];
 
 export type FailureReason =
   | "unreachable"
