@@ -21,11 +21,12 @@ export const devices = {
     action: "Wi-Fi settings",
   },
   permissionDenied: {
-    title: "Local network access is off",
-    detail: "Allow it to find and cast to TVs",
+    title: "No network access",
+    detail: "Allow local network access to find your TV",
   },
   empty: {
     title: "No devices found",
+    caption: "Can’t find your TV?",
     sameWifi: "Same Wi-Fi",
     sameWifiDetail: "No guest network or VPN",
     tvOn: "TV is on",

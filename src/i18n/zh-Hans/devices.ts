@@ -28,6 +28,7 @@ export const devices: Translation<"devices"> = {
   },
   empty: {
     title: "未找到设备",
+    caption: "找不到电视？",
     sameWifi: "连接同一 Wi-Fi",
     sameWifiDetail: "不要使用访客网络或 VPN",
     tvOn: "电视已开机",

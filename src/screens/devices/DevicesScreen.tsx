@@ -8,13 +8,14 @@ import { Page } from "../../components/Page";
 import { PageHeader } from "../../components/PageHeader";
 import { RoundButton } from "../../components/RoundButton";
 import { GroupCaption } from "../../components/RowGroup";
+import { StatusMessage } from "../../components/StatusMessage";
 import { MAX_CONTENT_WIDTH, space, usePalette } from "../../components/theme";
 import { useDeviceManager } from "../../features/devices/context";
 import { useTvSections } from "../../features/devices/hooks";
 import type { Tv } from "../../features/devices/types";
 import { useStore } from "../../shared/react/useStore";
+import { DiscoveryChecklist } from "./DiscoveryChecklist";
 import { NetworkStatus } from "./NetworkStatus";
-import { NoDevicesMessage } from "./NoDevicesMessage";
 import { TvListSkeleton } from "./TvListSkeleton";
 import { TvOptionsSheet } from "./TvOptionsSheet";
 import { TvRow } from "./TvRow";
@@ -47,16 +48,37 @@ export function DevicesScreen() {
   const [optionsTv, setOptionsTv] = useState<Tv | null>(null);
 
   const hasOnlineTv = sections.some((section) => section.data.some((tv) => tv.isOnline));
-  const showsChecklist = !hasOnlineTv && !isSearching;
-  const showsSkeleton = sections.length === 0 && isSearching;
+  const isEmpty = sections.length === 0;
   const rescanButton = (
     <RoundButton icon="refresh" color="accent" label={t("devices.rescan")} onPress={rescan} />
   );
 
+  function renderFooter() {
+    if (hasOnlineTv) return null;
+    if (isSearching) return isEmpty ? <TvListSkeleton /> : null;
+    if (!isEmpty) {
+      return (
+        <DiscoveryChecklist networkAccess={networkAccess} caption={t("devices.empty.caption")} />
+      );
+    }
+    return (
+      <StatusMessage
+        icon="tv-outline"
+        title={t("devices.empty.title")}
+        action={{ label: t("devices.rescan"), onPress: rescan }}
+      >
+        <DiscoveryChecklist networkAccess={networkAccess} />
+      </StatusMessage>
+    );
+  }
+
   return (
     <Page
       header={
-        <PageHeader title={t("common.tabs.Devices")} right={!showsChecklist && rescanButton} />
+        <PageHeader
+          title={t("common.tabs.Devices")}
+          right={(isSearching || !isEmpty) && rescanButton}
+        />
       }
       footer={<AdBanner placement="devices" />}
     >
@@ -95,12 +117,7 @@ export function DevicesScreen() {
           />
         )}
         ListFooterComponentStyle={styles.footer}
-        ListFooterComponent={
-          <>
-            {showsSkeleton && <TvListSkeleton />}
-            {showsChecklist && <NoDevicesMessage networkAccess={networkAccess} onRescan={rescan} />}
-          </>
-        }
+        ListFooterComponent={renderFooter()}
       />
       {optionsTv && !isPairing && (
         <TvOptionsSheet tv={optionsTv} onClose={() => setOptionsTv(null)} />

@@ -7,6 +7,7 @@ import { AppText } from "../../components/AppText";
 import { IconTile } from "../../components/IconTile";
 import { Sheet } from "../../components/Sheet";
 import { Spinner } from "../../components/Spinner";
+import { TextButton } from "../../components/TextButton";
 import { space } from "../../components/theme";
 import { useDeviceManager } from "../../features/devices/context";
 import type { PairingStep } from "../../features/devices/pairing";
@@ -54,12 +55,7 @@ export function PairingSheet({ step }: { step: PairingStep }) {
           </View>
         </View>
       )}
-      <ActionButton
-        compact
-        variant="secondary"
-        label={t("devices.pairing.notNow")}
-        onPress={pairing.cancelPairing}
-      />
+      <TextButton label={t("devices.pairing.notNow")} onPress={pairing.cancelPairing} />
     </Sheet>
   );
 }
