@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 
+import { LOAD_THROTTLE_MS } from "../../src/features/casting/video/loadThrottle";
 import { createConnection, createMediaLink } from "./fakeServices";
 import {
   advanceTime,
@@ -64,6 +65,18 @@ describe("moving through the queue", () => {
     });
     expect(app.getCalls("play")).toHaveLength(2);
     expect(app.fileServer.config?.files).toMatchObject([{ filePath: "/media/video-10.mp4" }]);
+  });
+
+  it("gives the TV time to open a video before it replaces the file", async () => {
+    const app = await createCastingHarness();
+    app.player.isFrozen = true;
+    await app.startVideos(createVideos(2));
+    app.videos.skipToNext();
+    await advanceTime(LOAD_THROTTLE_MS - STARTUP_MS - 1);
+    expect(app.fileServer.startCount).toBe(1);
+
+    await advanceTime(1);
+    expect(getLoadedTitles(app)).toEqual(["video-0", "video-1"]);
   });
 
   it.each([

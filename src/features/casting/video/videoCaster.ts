@@ -9,10 +9,11 @@ import type {
   VideoControls,
   VideoNotice,
 } from "../types";
+import { createLoadThrottle } from "./loadThrottle";
 import { createVideoDriver, type VideoDriverServices } from "./videoDriver";
 import { createQueue, getCurrentVideo } from "./videoQueue";
 
-interface VideoCasterOptions extends Omit<VideoDriverServices, "onNotice"> {
+interface VideoCasterOptions extends Omit<VideoDriverServices, "loadThrottle" | "onNotice"> {
   engine: Pick<CastEngine, "startSession">;
   connector: Pick<TvConnector, "connection">;
 }
@@ -21,6 +22,7 @@ interface VideoCasterOptions extends Omit<VideoDriverServices, "onNotice"> {
 export function createVideoCaster(options: VideoCasterOptions): VideoCaster {
   const { engine, connector, resumePoints } = options;
   const notices = createEmitter<VideoNotice>();
+  const services = { ...options, loadThrottle: createLoadThrottle(), onNotice: notices.emit };
   let driver: VideoControls | null = null;
 
   function castVideos(request: CastVideosRequest): boolean {
@@ -34,7 +36,7 @@ export function createVideoCaster(options: VideoCasterOptions): VideoCaster {
     const positionMs = request.fromStart ? 0 : resumePoints.getPosition(video.id);
     driver = engine.startSession(
       { kind: "video", link: route.link, positionMs, ...queue },
-      (controls) => createVideoDriver({ ...options, onNotice: notices.emit }, controls),
+      (controls) => createVideoDriver(services, controls),
     );
     return true;
   }

@@ -3,6 +3,7 @@ import { getMediaTitle } from "../../library/mediaFormat";
 import type { ResumePoints } from "../history/resumePoints";
 import type { SessionControls, SessionDriver } from "../sessionDriver";
 import type { VideoControls, VideoNotice } from "../types";
+import type { LoadThrottle } from "./loadThrottle";
 import { prepareVideo, type VideoMediaServices } from "./videoMedia";
 import { createVideoPlayback } from "./videoPlayback";
 import {
@@ -15,6 +16,7 @@ import {
 
 export interface VideoDriverServices extends VideoMediaServices {
   resumePoints: ResumePoints;
+  loadThrottle: LoadThrottle;
   onNotice(notice: VideoNotice): void;
 }
 
@@ -23,16 +25,17 @@ export function createVideoDriver(
   services: VideoDriverServices,
   controls: SessionControls,
 ): SessionDriver & VideoControls {
-  const { resumePoints, onNotice } = services;
+  const { resumePoints, loadThrottle, onNotice } = services;
   const { getSession } = controls;
   const playback = createVideoPlayback(controls, {
     onNotice,
-    onStarted: announceResume,
+    onStarted: handleStart,
     onFinished: finishVideo,
   });
   let isResuming = getSession().positionMs > 0;
 
-  function announceResume() {
+  function handleStart() {
+    loadThrottle.recordStart();
     const session = getSession();
     const { positionMs } = session;
     if (isResuming) onNotice({ type: "resumed", videoId: getCurrentVideo(session).id, positionMs });
@@ -69,7 +72,12 @@ export function createVideoDriver(
     ...playback,
     seekTo,
     skipToIndex,
-    prepareMedia: (request) => prepareVideo(services, controls, request),
+    async prepareMedia(request) {
+      await loadThrottle.waitUntilReady(request.signal);
+      const media = await prepareVideo(services, controls, request);
+      if (!request.signal.aborted) loadThrottle.recordLoad();
+      return media;
+    },
     getNotification: (session) => ({
       title: i18n.t("playback.notificationTitle", { tv: session.tvName }),
       description: getMediaTitle(getCurrentVideo(session).fileName),

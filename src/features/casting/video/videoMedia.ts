@@ -51,6 +51,8 @@ export async function prepareVideo(
     controls.dispatch({ type: "loadStageChanged", loadStage: "loading" });
   }
   if (file.status !== "available") throw new SessionError(LOOKUP_ERROR_CODES[file.status]);
+  // Restarting the server would cut off the video that the TV is playing or opening.
+  if (signal.aborted) throw new Error(`The load of video "${video.id}" was superseded`);
 
   const fileMimeType = getVideoMimeType(video.fileName);
   const mimeType = matchSinkMimeType(fileMimeType, link.media.sinkMimeTypes) ?? fileMimeType;
