@@ -7,26 +7,24 @@ import { RoundButton } from "./RoundButton";
 import { Spinner } from "./Spinner";
 import { createThemedStyles, MIN_TOUCH_SIZE, radius } from "./theme";
 
-const PROMINENT_SIZE = 76;
+const LARGE_SIZE = 76;
 
 interface PlayPauseButtonProps {
   session: SessionSummary;
-  /** A large accent circle instead of a bare icon. */
-  prominent?: boolean;
+  large?: boolean;
 }
 
 /** Shows a spinner while the video loads. */
-export function PlayPauseButton({ session, prominent }: PlayPauseButtonProps) {
+export function PlayPauseButton({ session, large }: PlayPauseButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { videos } = useCasting();
-  const size = prominent ? PROMINENT_SIZE : MIN_TOUCH_SIZE;
-  const color = prominent ? "onAccent" : "text";
+  const size = large ? LARGE_SIZE : MIN_TOUCH_SIZE;
 
   if (session.loadStage) {
     return (
-      <View style={[styles.circle, prominent && styles.filled, { width: size, height: size }]}>
-        <Spinner size={prominent ? "large" : "small"} color={color} />
+      <View style={[styles.circle, { width: size, height: size }]}>
+        <Spinner size={large ? "large" : "small"} color="onAccent" />
       </View>
     );
   }
@@ -36,15 +34,19 @@ export function PlayPauseButton({ session, prominent }: PlayPauseButtonProps) {
       icon={action}
       label={t(`playback.${action}`)}
       size={size}
-      iconSize={prominent ? 36 : 24}
-      color={color}
+      iconSize={size / 2}
+      color="onAccent"
+      fill="accent"
       onPress={() => videos[action]()}
-      style={prominent && styles.filled}
     />
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  circle: { alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
-  filled: { backgroundColor: palette.accent },
+  circle: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: palette.accent,
+  },
 }));

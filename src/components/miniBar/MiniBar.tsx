@@ -47,13 +47,19 @@ export function MiniBar({ safeArea }: { safeArea?: boolean }) {
             label={t(connection ? "playback.miniBar.disconnect" : "common.stop")}
             onPress={connection ? deviceManager.disconnect : engine.stop}
           />
+          {hasVideo && <ProgressLine />}
         </View>
-        {hasVideo && <ProgressLine />}
       </DarkThemeScope>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { height: 64, flexDirection: "row", alignItems: "center", paddingRight: space.sm },
+  row: {
+    height: 64,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingRight: space.sm,
+  },
 });

@@ -11,5 +11,5 @@ export function ProgressLine() {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  line: { position: "absolute", top: 0, left: 0, height: 2, backgroundColor: palette.accent },
+  line: { position: "absolute", bottom: 0, left: 0, height: 2, backgroundColor: palette.accent },
 }));

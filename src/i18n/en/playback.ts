@@ -48,9 +48,8 @@ export const playback = {
   miniBar: {
     connected: "Connected",
     disconnect: "Disconnect",
-    open: "{{tv}}, {{detail}}. Open",
+    open: "Open {{title}}, {{detail}}",
     starting: "Starting…",
-    paused: "Paused · {{title}}",
     photo: "Photo {{number}} of {{total}}",
     mirror: "Mirroring this screen",
   },

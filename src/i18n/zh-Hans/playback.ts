@@ -50,9 +50,8 @@ export const playback: Translation<"playback"> = {
   miniBar: {
     connected: "已连接",
     disconnect: "断开连接",
-    open: "{{tv}}，{{detail}}。打开",
+    open: "打开 {{title}}，{{detail}}",
     starting: "正在加载…",
-    paused: "已暂停 · {{title}}",
     photo: "第 {{number}} 张，共 {{total}} 张",
     mirror: "正在镜像屏幕",
   },

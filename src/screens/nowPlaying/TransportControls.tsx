@@ -46,7 +46,7 @@ export function TransportControls({ session }: { session: SessionSummary }) {
         onPress={() => videos.skipToPrevious()}
       />
       <SeekButton offsetSeconds={-SKIP_BACK_SECONDS} />
-      <PlayPauseButton prominent session={session} />
+      <PlayPauseButton large session={session} />
       <SeekButton offsetSeconds={SKIP_FORWARD_SECONDS} />
       <RoundButton
         icon="play-skip-forward"
