@@ -35,14 +35,6 @@ export async function connectToSimulation(serverUrl: string, simulationId: strin
         .filter((event) => event.tvName === tvName)
         .map((event) => event.key),
 
-    /** The MPEG-TS that the TV has received so far. */
-    getTvLiveData: (tvName: string) =>
-      Buffer.concat(
-        getEvents("liveDataReceived")
-          .filter((event) => event.tvName === tvName)
-          .map((event) => event.data),
-      ),
-
     /** The arguments of each call of `methodName`, such as "haptics.playKeyFeedback". */
     getCalls: (methodName: string) =>
       getEvents("serviceCalled")

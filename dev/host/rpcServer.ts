@@ -15,7 +15,7 @@ import type { SimulationRegistry } from "./simulationRegistry";
 const EVENT_TYPES_BY_PATH = new Map<string | undefined, SimulationEvent["type"][]>([
   [PHONE_SOCKET_PATH, ["stateChanged"]],
   [CONTROL_SOCKET_PATH, ["stateChanged", "keyReceived", "liveDataReceived"]],
-  [TEST_SOCKET_PATH, ["keyReceived", "liveDataReceived", "serviceCalled"]],
+  [TEST_SOCKET_PATH, ["keyReceived", "serviceCalled"]],
 ]);
 
 /** Resolves once `socket` has closed and its services are released. */

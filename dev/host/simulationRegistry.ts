@@ -18,8 +18,7 @@ export function createSimulationRegistry(options: SimulationOptions) {
 
   function createEntry(id: string, tvConfigs: TvConfig[]): RegistryEntry {
     const simulation = createSimulation(options);
-    // Cloned because a simulation changes its TVs' quirks in place.
-    const ready = Promise.all(structuredClone(tvConfigs).map(simulation.controls.addTv));
+    const ready = Promise.all(tvConfigs.map(simulation.controls.addTv));
     const entry = { simulation, ready, clientCount: 0 };
     entries.set(id, entry);
     return entry;

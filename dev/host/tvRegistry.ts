@@ -7,7 +7,6 @@ import type { SimulatedTv } from "../tv/types";
 
 interface TvEntry {
   tv: SimulatedTv;
-  config: TvConfig;
   hasError: boolean;
   /** Kept because the phone may delete its copy while the TV still shows it. */
   lastPhoto?: Uint8Array;
@@ -33,7 +32,7 @@ export function createTvRegistry({ network, onStateChange, onEvent }: TvRegistry
     const tvName = config.name;
     if (entries.has(tvName)) throw new Error(`A simulated TV is already named "${tvName}"`);
     const tv = await createSimulatedTv(network, config);
-    const entry: TvEntry = { tv, config, hasError: false };
+    const entry: TvEntry = { tv, hasError: false };
     entries.set(tvName, entry);
     await startTvServices(tv, config.services);
 
@@ -59,11 +58,6 @@ export function createTvRegistry({ network, onStateChange, onEvent }: TvRegistry
     pressTvKey: (tvName, key) => getEntry(tvName).tv.pressKey(key),
     seekTv: (tvName, positionMs) => getEntry(tvName).tv.player.seek(positionMs),
     stopTv: (tvName) => getEntry(tvName).tv.player.stop(),
-    setDlnaQuirks(tvName, quirks) {
-      const { dlna } = getEntry(tvName).config.services;
-      if (!dlna) throw new Error(`"${tvName}" has no DLNA renderer`);
-      Object.assign(dlna, quirks);
-    },
     setTvError(tvName, hasError) {
       const entry = getEntry(tvName);
       entry.hasError = hasError;

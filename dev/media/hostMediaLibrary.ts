@@ -27,8 +27,7 @@ export function createHostMediaLibrary(
     if (!hasAccess()) return { status: "permissionDenied" };
     const file = index.findFile(asset.id);
     if (!file || file.condition === "missing") return { status: "missing" };
-    if (file.condition === "inCloud" || file.condition === "downloadFails")
-      return { status: "inCloud" };
+    if (file.condition === "inCloud") return { status: "inCloud" };
     return stat(file.filePath).then(
       ({ size }) => ({ status: "available", path: file.filePath, sizeBytes: size }),
       () => ({ status: "missing" }),
@@ -59,7 +58,6 @@ export function createHostMediaLibrary(
 
     async downloadFile(asset) {
       const file = index.findFile(asset.id);
-      if (file?.condition === "downloadFails") throw new Error(`Download of "${asset.id}" failed`);
       if (file?.condition === "inCloud") file.condition = "available";
       return locateFile(asset);
     },

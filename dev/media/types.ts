@@ -1,12 +1,10 @@
 import type { MediaAsset, MediaType } from "../../src/features/library/types";
 
-export type AssetCondition =
+type AssetCondition =
   | "available"
   /** Still listed, but the file is gone. */
   | "missing"
   | "inCloud"
-  /** In iCloud, and the download fails. */
-  | "downloadFails"
   | "brokenThumbnail"
   /** The file exists but holds no picture. */
   | "corrupt";

@@ -8,7 +8,7 @@ import type { Server } from "node:net";
 import type { Unsubscribe } from "../../src/shared/emitter";
 import type { DnsSdService, TvNetwork } from "../../src/tv/network";
 
-export interface PortBinding {
+interface PortBinding {
   /** The real port on 127.0.0.1, for third-party clients. */
   loopbackPort: number;
   /** Closes the server and its open connections. */

@@ -1,7 +1,6 @@
 import { useWindowDimensions, View } from "react-native";
 
 import { createThemedStyles, space } from "../../src/components/theme";
-import { useSimulationState } from "./hostContext";
 
 const SCREEN_WIDTH = 390;
 const SCREEN_HEIGHT = 844;
@@ -13,13 +12,11 @@ const FRAME_HEIGHT = SCREEN_HEIGHT + 2 * BEZEL_WIDTH;
 /** An iframe gives the app a window of its own, for its modals and its layout. */
 export function PhoneFrame() {
   const styles = useStyles();
-  const { os } = useSimulationState().switches;
   const scale = Math.min((useWindowDimensions().height - 2 * space.lg) / FRAME_HEIGHT, 1);
   return (
     <View style={{ width: FRAME_WIDTH * scale, height: FRAME_HEIGHT * scale }}>
       <View style={[styles.frame, { transform: [{ scale }] }]}>
         <iframe
-          key={os}
           title="Phone"
           src="/?view=phone"
           width={SCREEN_WIDTH}

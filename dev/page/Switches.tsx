@@ -55,6 +55,10 @@ function Switch<Value>({ label, options, value, onChange }: SwitchProps<Value>) 
   );
 }
 
+function SwitchLine({ children }: PropsWithChildren) {
+  return <View style={useStyles().line}>{children}</View>;
+}
+
 function SwitchGroup({ children }: PropsWithChildren) {
   return <View style={useStyles().group}>{children}</View>;
 }
@@ -63,18 +67,20 @@ function TvSwitches({ tv }: { tv: TvState }) {
   const { setTvPower, setTvError } = useHost().controls;
   return (
     <SwitchGroup>
-      <Switch
-        label="TV power"
-        options={ON_OFF_OPTIONS}
-        value={tv.isPoweredOn}
-        onChange={(isPoweredOn) => setTvPower(tv.name, isPoweredOn)}
-      />
-      <Switch
-        label="TV playback"
-        options={{ Normal: false, Error: true }}
-        value={tv.hasError}
-        onChange={(hasError) => setTvError(tv.name, hasError)}
-      />
+      <SwitchLine>
+        <Switch
+          label="TV power"
+          options={ON_OFF_OPTIONS}
+          value={tv.isPoweredOn}
+          onChange={(isPoweredOn) => setTvPower(tv.name, isPoweredOn)}
+        />
+        <Switch
+          label="TV playback"
+          options={{ Normal: false, Error: true }}
+          value={tv.hasError}
+          onChange={(hasError) => setTvError(tv.name, hasError)}
+        />
+      </SwitchLine>
     </SwitchGroup>
   );
 }
@@ -84,36 +90,40 @@ export function PhoneSwitches() {
   const { switches } = useSimulationState();
   return (
     <SwitchGroup>
-      <Switch
-        label="Phone"
-        options={OS_OPTIONS}
-        value={switches.os}
-        onChange={(os) => setSwitches({ os })}
-      />
-      <Switch
-        label="Wi-Fi"
-        options={ON_OFF_OPTIONS}
-        value={switches.isWifiOn}
-        onChange={(isWifiOn) => setSwitches({ isWifiOn })}
-      />
-      <Switch
-        label="Local network access"
-        options={NETWORK_ACCESS_OPTIONS}
-        value={switches.localNetworkAccess}
-        onChange={(localNetworkAccess) => setSwitches({ localNetworkAccess })}
-      />
-      <Switch
-        label="Photo and video access"
-        options={MEDIA_PERMISSION_OPTIONS}
-        value={switches.mediaPermission}
-        onChange={(mediaPermission) => setSwitches({ mediaPermission })}
-      />
-      <Switch
-        label="Library"
-        options={LIBRARY_OPTIONS}
-        value={switches.library}
-        onChange={(library) => setSwitches({ library })}
-      />
+      <SwitchLine>
+        <Switch
+          label="Phone"
+          options={OS_OPTIONS}
+          value={switches.os}
+          onChange={(os) => setSwitches({ os })}
+        />
+        <Switch
+          label="Wi-Fi"
+          options={ON_OFF_OPTIONS}
+          value={switches.isWifiOn}
+          onChange={(isWifiOn) => setSwitches({ isWifiOn })}
+        />
+        <Switch
+          label="Local network access"
+          options={NETWORK_ACCESS_OPTIONS}
+          value={switches.localNetworkAccess}
+          onChange={(localNetworkAccess) => setSwitches({ localNetworkAccess })}
+        />
+      </SwitchLine>
+      <SwitchLine>
+        <Switch
+          label="Photo and video access"
+          options={MEDIA_PERMISSION_OPTIONS}
+          value={switches.mediaPermission}
+          onChange={(mediaPermission) => setSwitches({ mediaPermission })}
+        />
+        <Switch
+          label="Library"
+          options={LIBRARY_OPTIONS}
+          value={switches.library}
+          onChange={(library) => setSwitches({ library })}
+        />
+      </SwitchLine>
     </SwitchGroup>
   );
 }
@@ -128,14 +138,8 @@ export function Switches({ tv }: { tv: TvState | undefined }) {
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  group: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: space.lg,
-    rowGap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
+  group: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  line: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg, rowGap: space.md },
   track: {
     flexDirection: "row",
     marginTop: 6,

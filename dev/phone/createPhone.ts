@@ -32,6 +32,7 @@ function createSystemMonitors(host: HostClient) {
   host.state.subscribe((state, previousState) => {
     const hasChanged = (name: keyof typeof state.switches) =>
       state.switches[name] !== previousState.switches[name];
+    if (hasChanged("os")) location.reload();
     if (hasChanged("isWifiOn") || hasChanged("networkName")) wifi.setState(getWifiState(state));
     // On a phone a permission changes only while a system screen or dialog covers the app.
     if (hasChanged("mediaPermission") || hasChanged("localNetworkAccess"))

@@ -7,7 +7,7 @@ export const CONTROL_SOCKET_PATH = "/host/control";
 /** A socket with the phone's services too. Closing it is like killing the app. */
 export const PHONE_SOCKET_PATH = "/host/phone";
 
-/** Like the control socket, but also reports service calls and starts with no TV. */
+/** Like the control socket, but reports service calls and starts with no TV. */
 export const TEST_SOCKET_PATH = "/host/test";
 
 export const getAssetFileUrl = (assetId: string) => `/host/assets/${assetId}/file`;

@@ -8,7 +8,6 @@ import type { DeviceGateway } from "../../src/tv/deviceGateway";
 import type { LiveStreamEvent, LiveStreamServer } from "../../src/tv/live/types";
 import type { GatewayEvent, RemoteKey } from "../../src/tv/types";
 import type { LibraryEditor } from "../media/types";
-import type { DlnaQuirks } from "../tv/dlna/quirks";
 import type { TvConfig } from "../tv/tvConfigs";
 import type { SimulatedPlayback, TvScreenState } from "../tv/types";
 
@@ -47,7 +46,6 @@ export interface TvControls {
   /** Cuts or restores the TV's network while it plays on. */
   setTvReachable(tvName: string, isReachable: boolean): void;
   setTvError(tvName: string, hasError: boolean): void;
-  setDlnaQuirks(tvName: string, quirks: DlnaQuirks): void;
   answerTvPrompt(tvName: string, isAllowed: boolean): void;
   /** This and the next two act as the TV's own remote would. */
   pressTvKey(tvName: string, key: RemoteKey): void;

@@ -1,6 +1,7 @@
 import type { FrameLocator, Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixture";
+import { watchPage } from "./support/pageProblems";
 
 const TV_NAME = "Study media centre";
 
@@ -32,6 +33,16 @@ test.describe("the dev page in a wide window", () => {
     await expect.poll(() => getVideoTime(page)).toBeGreaterThan(120);
   });
 
+  test("shows the photo that the TV fetched", async ({ app, page }) => {
+    await app.open({ view: "auto", tvs: [TV_NAME] });
+    const phone = getPhone(page);
+    await phone.getByText(TV_NAME).click();
+    await phone.getByRole("button", { name: /^Photos,/ }).click();
+    await phone.getByRole("checkbox").first().click();
+    await phone.getByRole("button", { name: /^Cast 1/ }).click();
+    await expect(getTvPanel(page).locator("img")).toHaveJSProperty("naturalHeight", 1080);
+  });
+
   test("fails the video when the TV error switch is set", async ({ app, page }) => {
     await app.open({ view: "auto", tvs: [TV_NAME] });
     await setSwitch(page, "TV playback", "Error");
@@ -49,6 +60,14 @@ test.describe("the dev page in a wide window", () => {
     await app.open({ view: "auto" });
     await setSwitch(page, "Wi-Fi", "Off");
     await expect(getPhone(page).getByText("Wi-Fi is off")).toBeVisible();
+  });
+
+  test("relaunches the app when the phone's system changes", async ({ app, page }) => {
+    await app.open({ view: "auto" });
+    await expect(getPhone(page).getByText(TV_NAME)).toBeVisible();
+    const navigation = page.waitForEvent("framenavigated");
+    await setSwitch(page, "Phone", "iOS");
+    expect((await navigation).url()).toContain("view=phone");
   });
 
   test("has no serious accessibility problem", async ({ app }) => {
@@ -84,5 +103,20 @@ test.describe("the dev page at phone width", () => {
     await page.getByRole("tab", { name: "Remote" }).click();
     await page.getByRole("button", { name: "Home" }).click();
     await expect.poll(() => app.getTvKeys("Den Google TV")).toEqual(["HOME"]);
+  });
+});
+
+test.describe("the fixture's page watcher", () => {
+  test("reports a console error", async ({ page }) => {
+    const problems = await watchPage(page);
+    await page.evaluate(() => console.error("broken"));
+    await expect.poll(() => problems).toEqual([expect.stringContaining("broken")]);
+  });
+
+  test("reports a request to another host name", async ({ page }) => {
+    const problems = await watchPage(page);
+    const aliasUrl = `${process.env.SOFABEAM_URL?.replace("localhost", "alias.localhost")}/`;
+    await expect(page.goto(aliasUrl)).rejects.toThrow();
+    expect(problems).toContain(`External request: ${aliasUrl}`);
   });
 });
