@@ -86,8 +86,10 @@ export async function startFfmpegHlsStream(options: LiveStreamOptions): Promise<
   // Players need three segments. ffmpeg writes each file when its segment is complete.
   await waitUntil("HLS playlist", () => existsSync(path.join(root, "clock2.ts")));
 
+  // Rygel reads an "mpegurl" type as a list of tracks. The renderers detect HLS from the content.
+  const { mimeType } = options.format;
   const { origin, close } = await serveEncoder(encoder, options.localAddress, (request, response) =>
-    send(request, request.url ?? "/", { root }).pipe(response),
+    send(request, request.url ?? "/", { root }).pipe(response.setHeader("Content-Type", mimeType)),
   );
-  return { url: `${origin}/clock.m3u8`, mimeType: "application/x-mpegURL", encoder, close };
+  return { url: `${origin}/clock.m3u8`, mimeType, encoder, close };
 }
