@@ -31,6 +31,17 @@ test("checks again on return to the foreground", async () => {
   expect(library.permissions.getState().video).toBe("limited");
 });
 
+test("reads nothing once the permission is revoked", async () => {
+  const { library, phone, mediaLibrary } = await createLibraryFixture();
+  library.videos.getIndex().subscribe(ignoreChange);
+  await vi.runAllTimersAsync();
+  phone.permission = "denied";
+
+  await library.refresh();
+
+  expect(mediaLibrary.listAssets).toHaveBeenCalledOnce();
+});
+
 test("reloads the index after the access picker closes", async () => {
   const { library, phone, mediaLibrary } = await createLibraryFixture({ permission: "limited" });
   const index = library.videos.getIndex();

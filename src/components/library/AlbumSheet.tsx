@@ -1,8 +1,9 @@
+import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import type { MediaCatalog } from "../../features/library/catalog";
-import { useAlbumSummaries, useAssetIndex } from "../../features/library/hooks";
+import { useAlbumAssetCount, useAlbums, useAssetIndex } from "../../features/library/hooks";
 import type { MediaAlbum, MediaAsset } from "../../features/library/types";
 import { ChoiceRow } from "../ChoiceSheet";
 import { NoticeBanner } from "../NoticeBanner";
@@ -12,6 +13,8 @@ import { MediaThumbnail } from "./MediaThumbnail";
 import { Skeleton, SkeletonLines } from "./Skeleton";
 
 const ROW_PADDING = 14;
+
+type ChoiceRowProps = ComponentProps<typeof ChoiceRow>;
 
 export interface AlbumChoiceProps {
   catalog: MediaCatalog;
@@ -29,32 +32,28 @@ export function AlbumSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { status, assets } = useAssetIndex(catalog);
-  const { data: albums, isPending, isError, refetch } = useAlbumSummaries(catalog);
+  const { data: albums, isPending, isError, refetch } = useAlbums(catalog);
 
-  function renderRow(album: MediaAlbum | null, cover: MediaAsset | undefined, count?: number) {
-    return (
-      <ChoiceRow
-        title={album?.name ?? t("library.albums.all")}
-        detail={
-          count === undefined
-            ? t("library.counting")
-            : t(`library.${catalog.type}.count`, { count })
-        }
-        leading={
-          cover ? (
-            <MediaThumbnail asset={cover} style={styles.cover} />
-          ) : (
-            <View style={styles.cover} />
-          )
-        }
-        isSelected={album?.id === selectedAlbum?.id}
-        onPress={() => {
-          onSelect(album);
-          onClose();
-        }}
-      />
-    );
+  function getRowProps(album: MediaAlbum | null, cover: MediaAsset | undefined): ChoiceRowProps {
+    return {
+      title: album?.name ?? t("library.albums.all"),
+      leading: cover ? (
+        <MediaThumbnail asset={cover} style={styles.cover} />
+      ) : (
+        <View style={styles.cover} />
+      ),
+      isSelected: album?.id === selectedAlbum?.id,
+      onPress() {
+        onSelect(album);
+        onClose();
+      },
+    };
   }
+
+  const totalText =
+    status === "loading"
+      ? t("library.counting")
+      : t(`library.${catalog.type}.count`, { count: assets.length });
 
   return (
     <Sheet title={t("library.albums.title")} scrollable={false} onClose={onClose}>
@@ -62,14 +61,11 @@ export function AlbumSheet({
         role="radiogroup"
         aria-label={t("library.albums.title")}
         data={albums}
-        ListHeaderComponent={renderRow(
-          null,
-          assets[0],
-          status === "loading" ? undefined : assets.length,
+        keyExtractor={({ album }) => album.id}
+        ListHeaderComponent={<ChoiceRow {...getRowProps(null, assets[0])} detail={totalText} />}
+        renderItem={({ item: { album, cover } }) => (
+          <AlbumRow {...getRowProps(album, cover)} catalog={catalog} albumId={album.id} />
         )}
-        renderItem={({ item: { cover, assetCount, ...album } }) =>
-          renderRow(album, cover, assetCount)
-        }
         windowSize={3}
         style={styles.list}
       />
@@ -93,6 +89,19 @@ export function AlbumSheet({
       )}
     </Sheet>
   );
+}
+
+/** Can be chosen while its assets are still being counted. */
+function AlbumRow({
+  catalog,
+  albumId,
+  ...rowProps
+}: ChoiceRowProps & { catalog: MediaCatalog; albumId: string }) {
+  const { t } = useTranslation();
+  const { data: count, isError } = useAlbumAssetCount(catalog, albumId);
+  const countText =
+    count === undefined ? t("library.counting") : t(`library.${catalog.type}.count`, { count });
+  return <ChoiceRow {...rowProps} detail={isError ? undefined : countText} />;
 }
 
 const useStyles = createThemedStyles((palette) => ({

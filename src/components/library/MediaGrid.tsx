@@ -1,6 +1,6 @@
 import {
   useCallback,
-  useLayoutEffect,
+  useEffect,
   useMemo,
   useRef,
   useState,
@@ -95,7 +95,8 @@ function MeasuredGrid<Asset extends MediaAsset>({
   const viewportRowCount = Math.max(Math.ceil(height / metrics.rowHeight), 1);
   const isEmpty = rows.length === 0 && !isLoading;
 
-  useLayoutEffect(() => {
+  // Not a layout effect: those run again when a frozen screen returns, and would lose the offset.
+  useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
@@ -108,12 +109,13 @@ function MeasuredGrid<Asset extends MediaAsset>({
       <MediaGridRow
         row={item}
         rowIndex={index}
+        isInFirstViewport={index < viewportRowCount}
         metrics={metrics}
         visibleRowIndexes={visibleRowIndexes}
         renderTiles={renderTiles}
       />
     ),
-    [metrics, visibleRowIndexes, renderTiles],
+    [metrics, viewportRowCount, visibleRowIndexes, renderTiles],
   );
   const updateVisibleRows = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) =>
@@ -133,6 +135,7 @@ function MeasuredGrid<Asset extends MediaAsset>({
       testID="media-grid"
       data={rows}
       renderItem={renderRow}
+      CellRendererComponent={UnmeasuredCell}
       keyExtractor={(_row, index) => String(index)}
       getItemLayout={(data, index) => ({
         index,
@@ -173,6 +176,11 @@ function MeasuredGrid<Asset extends MediaAsset>({
       }
     />
   );
+}
+
+/** Row heights are computed, so the default cell's extra view and layout event are not needed. */
+function UnmeasuredCell({ children }: { children: ReactNode }) {
+  return children;
 }
 
 function SkeletonRows(props: { metrics: GridMetrics; rowCount: number; tile: ReactElement }) {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { memo, useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -42,7 +42,6 @@ const MonthHeading = memo(function MonthHeading({ monthStart }: { monthStart: nu
     <View style={styles.heading}>
       <AppText
         role="heading"
-        aria-level={2}
         variant="header"
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
@@ -53,27 +52,40 @@ const MonthHeading = memo(function MonthHeading({ monthStart }: { monthStart: nu
   );
 });
 
-interface MediaGridRowProps {
+interface RowContentProps {
   row: GridRow;
-  rowIndex: number;
   metrics: GridMetrics;
-  visibleRowIndexes: ReadableStore<readonly (number | null)[]>;
   renderTiles(row: GridRow): ReactNode[];
 }
 
-export const MediaGridRow = memo(function MediaGridRow({
-  row,
-  rowIndex,
-  metrics,
-  visibleRowIndexes,
-  renderTiles,
-}: MediaGridRowProps) {
-  const isOnScreen = useStore(visibleRowIndexes, (indexes) => indexes.includes(rowIndex));
+const RowContent = memo(function RowContent({ row, metrics, renderTiles }: RowContentProps) {
   return (
-    <OnScreenContext value={isOnScreen}>
+    <>
       {row.heading && <MonthHeading monthStart={row.heading.monthStart} />}
       <TileRow metrics={metrics} tiles={renderTiles(row)} />
-    </OnScreenContext>
+    </>
+  );
+});
+
+interface MediaGridRowProps extends RowContentProps {
+  rowIndex: number;
+  /** Whether the row shows after the grid has returned to the top. */
+  isInFirstViewport: boolean;
+  visibleRowIndexes: ReadableStore<readonly (number | null)[]>;
+}
+
+export const MediaGridRow = memo(function MediaGridRow(props: MediaGridRowProps) {
+  const { rowIndex, isInFirstViewport, visibleRowIndexes } = props;
+  const isOnScreen = useStore(visibleRowIndexes, (indexes) => indexes.includes(rowIndex));
+  // Off-screen rows update in a later, interruptible render, so the visible ones are painted first.
+  const deferredProps = useDeferredValue(props);
+  const { row, metrics, renderTiles } = isOnScreen || isInFirstViewport ? props : deferredProps;
+  return (
+    <View style={{ height: props.row.height }}>
+      <OnScreenContext value={isOnScreen}>
+        <RowContent row={row} metrics={metrics} renderTiles={renderTiles} />
+      </OnScreenContext>
+    </View>
   );
 });
 

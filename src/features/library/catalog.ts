@@ -6,8 +6,8 @@ import type { MediaAlbum, MediaAsset, MediaLibrary, MediaType } from "./types";
 
 const ALBUM_CONCURRENCY = 3;
 
-export interface AlbumSummary extends MediaAlbum {
-  assetCount: number;
+interface AlbumWithCover {
+  album: MediaAlbum;
   /** The newest asset. */
   cover: MediaAsset;
 }
@@ -17,8 +17,9 @@ export interface MediaCatalog<Asset extends MediaAsset = MediaAsset> {
   type: MediaType;
   /** Without `albumId`, the index of the whole library. */
   getIndex(albumId?: string): AssetIndex<Asset>;
-  /** The albums that hold assets of this type, largest first. */
-  listAlbumSummaries(signal: AbortSignal): Promise<AlbumSummary[]>;
+  /** The albums that hold assets of this type, ordered by their newest asset. */
+  listAlbums(): Promise<AlbumWithCover[]>;
+  countAlbumAssets(albumId: string, signal: AbortSignal): Promise<number>;
   invalidate(): Promise<void>;
 }
 
@@ -29,6 +30,7 @@ export function createCatalog<Asset extends MediaAsset>(
   prepareAsset: (asset: MediaAsset) => Asset,
 ): MediaCatalog<Asset> {
   const indexesByAlbumId = new Map<string | undefined, AssetIndex<Asset>>();
+  const limitAlbumReads = pLimit(ALBUM_CONCURRENCY);
 
   function getIndex(albumId?: string) {
     let index = indexesByAlbumId.get(albumId);
@@ -42,32 +44,40 @@ export function createCatalog<Asset extends MediaAsset>(
     return index;
   }
 
+  async function listAlbums() {
+    const albums = await mediaLibrary.listAlbums();
+    const coveredAlbums = await limitAlbumReads.map(albums, async (album) => {
+      const [cover] = await mediaLibrary.listAssets({
+        type,
+        albumId: album.id,
+        offset: 0,
+        limit: 1,
+      });
+      return cover && { album, cover };
+    });
+    return coveredAlbums
+      .filter((entry) => entry !== undefined)
+      .sort((first, second) => (second.cover.createdAt ?? 0) - (first.cover.createdAt ?? 0));
+  }
+
   /** The media index has no count query, so the album is read without keeping its assets. */
-  async function summarizeAlbum(album: MediaAlbum, signal: AbortSignal) {
+  async function countAlbumAssets(albumId: string, signal: AbortSignal) {
     let assetCount = 0;
-    let cover: MediaAsset | undefined;
     await readAssetPages(
-      (range) => mediaLibrary.listAssets({ type, albumId: album.id, ...range }),
+      (range) => limitAlbumReads(() => mediaLibrary.listAssets({ type, albumId, ...range })),
       signal,
       (assets) => {
-        cover ??= assets[0];
         assetCount += assets.length;
       },
     );
-    return cover && { ...album, assetCount, cover };
+    return assetCount;
   }
 
   return {
     type,
     getIndex,
-    async listAlbumSummaries(signal) {
-      const albums = await mediaLibrary.listAlbums();
-      const limit = pLimit(ALBUM_CONCURRENCY);
-      const summaries = await limit.map(albums, (album) => summarizeAlbum(album, signal));
-      return summaries
-        .filter((summary) => summary !== undefined)
-        .sort((first, second) => second.assetCount - first.assetCount);
-    },
+    listAlbums,
+    countAlbumAssets,
     async invalidate() {
       await Promise.all([...indexesByAlbumId.values()].map((index) => index.invalidate()));
     },

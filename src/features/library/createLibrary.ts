@@ -6,6 +6,7 @@ import { createStore, type ReadableStore } from "../../shared/store";
 import type { ForegroundMonitor } from "../../shared/system";
 import { createCatalog } from "./catalog";
 import { createFileInfoCache } from "./fileInfoCache";
+import { allowsReading } from "./permission";
 import { createThumbnailCache } from "./thumbnailCache";
 import type { MediaAsset, MediaLibrary, MediaPermission, MediaType } from "./types";
 import { indexVideo } from "./videoQuery";
@@ -40,17 +41,29 @@ export function createLibrary({ mediaLibrary, database, foreground }: LibraryDep
     return mediaLibrary.getPermission(type).catch(() => "undetermined");
   }
 
-  async function checkPermissions() {
+  async function getPermissions(): Promise<MediaPermissions> {
     const [video, photo] = await Promise.all([getPermission("video"), getPermission("photo")]);
-    permissions.setState({ video, photo });
+    return { video, photo };
+  }
+
+  /** Checks the video files on screen again, and retries their failed thumbnails. */
+  function revalidateVideoFiles() {
+    thumbnails.invalidate((uri) => uri === null);
+    fileInfo.invalidate(() => true);
   }
 
   /** Resolves once every index with a subscriber has reloaded. */
   async function refresh() {
+    const { video, photo } = await getPermissions();
+    const reloads: Promise<void>[] = [];
+    if (allowsReading(video)) {
+      revalidateVideoFiles();
+      reloads.push(videos.invalidate());
+    }
+    if (allowsReading(photo)) reloads.push(photos.invalidate());
+    permissions.setState({ video, photo });
     revision.setState(revision.getState() + 1);
-    thumbnails.invalidate((uri) => uri === null);
-    fileInfo.invalidate(() => true);
-    await Promise.all([checkPermissions(), videos.invalidate(), photos.invalidate()]);
+    await Promise.all(reloads);
   }
 
   const scheduleRefresh = debounce(refresh, CHANGE_DEBOUNCE_MS, { maxWait: CHANGE_MAX_WAIT_MS });
@@ -59,7 +72,7 @@ export function createLibrary({ mediaLibrary, database, foreground }: LibraryDep
   const unsubscribeFromForeground = foreground.subscribe((isForeground) => {
     if (isForeground) void refresh();
   });
-  void checkPermissions();
+  void getPermissions().then(permissions.setState);
 
   return {
     permissions: permissions as ReadableStore<MediaPermissions>,
@@ -71,6 +84,7 @@ export function createLibrary({ mediaLibrary, database, foreground }: LibraryDep
     fileInfo,
     videoViewOptions: createViewOptionsStore(database),
     getPhotoUri: (asset: MediaAsset) => mediaLibrary.getPhotoUri(asset),
+    revalidateVideoFiles,
     refresh,
     async requestPermission(type: MediaType) {
       await mediaLibrary.requestPermission(type).catch(ignoreError);

@@ -5,6 +5,7 @@ import { useStore } from "../../shared/react/useStore";
 import type { MediaCatalog } from "./catalog";
 import { OnScreenContext, useLibrary } from "./context";
 import type { OnDemandCache } from "./onDemandCache";
+import { allowsReading } from "./permission";
 import type { MediaAsset, MediaPermission, MediaType } from "./types";
 
 /** Never prompts. Null until the first check has finished. */
@@ -13,8 +14,7 @@ export function useMediaPermission(type: MediaType): MediaPermission | null {
 }
 
 export function useCanReadMedia(type: MediaType): boolean {
-  const permission = useMediaPermission(type);
-  return permission === "granted" || permission === "limited";
+  return allowsReading(useMediaPermission(type));
 }
 
 /** Reads the library, which on iOS prompts for access. Call it only once access is given. */
@@ -25,16 +25,30 @@ export function useAssetIndex<Asset extends MediaAsset>(
   return useStore(catalog.getIndex(albumId));
 }
 
-export function useAlbumSummaries(catalog: MediaCatalog) {
+/** Runs `read` again after each change of the library, and keeps the last result meanwhile. */
+function useLibraryQuery<Result>(
+  queryKey: string[],
+  read: (signal: AbortSignal) => Promise<Result>,
+) {
   const revision = useStore(useLibrary().revision);
   return useQuery({
-    queryKey: ["albumSummaries", catalog.type, revision],
-    queryFn: ({ signal }) => catalog.listAlbumSummaries(signal),
+    queryKey: [...queryKey, revision],
+    queryFn: ({ signal }) => read(signal),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     networkMode: "always",
     retry: false,
   });
+}
+
+export function useAlbums(catalog: MediaCatalog) {
+  return useLibraryQuery(["albums", catalog.type], catalog.listAlbums);
+}
+
+export function useAlbumAssetCount(catalog: MediaCatalog, albumId: string) {
+  return useLibraryQuery(["albumAssetCount", catalog.type, albumId], (signal) =>
+    catalog.countAlbumAssets(albumId, signal),
+  );
 }
 
 function useCachedValue<Value>(cache: OnDemandCache<Value>, asset: MediaAsset) {

@@ -56,8 +56,15 @@ function createNaturalSortKey(text: string): string {
 
 export function indexVideo(asset: MediaAsset): IndexedVideo {
   const searchKey = foldCaseAndAccents(getMediaTitle(asset.fileName));
+  // A literal with every field is allocated in one step, unlike a spread followed by more fields.
   return {
-    ...asset,
+    id: asset.id,
+    type: asset.type,
+    fileName: asset.fileName,
+    width: asset.width,
+    height: asset.height,
+    durationMs: asset.durationMs,
+    createdAt: asset.createdAt,
     extension: getFileExtension(asset.fileName),
     mimeType: getVideoMimeType(asset.fileName),
     searchKey,

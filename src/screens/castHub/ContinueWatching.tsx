@@ -35,7 +35,7 @@ export function ContinueWatching({ onResume }: { onResume(video: MediaAsset): vo
 
   return (
     <View style={styles.section}>
-      <AppText role="heading" aria-level={2} variant="section">
+      <AppText role="heading" variant="section">
         {t("castHub.continueWatching.title")}
       </AppText>
       {resumePoints.length > 0 && canReadVideos ? (

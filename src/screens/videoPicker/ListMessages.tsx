@@ -61,15 +61,19 @@ export function EmptyListMessage({
   }
 
   return (
-    <StatusMessage
-      icon="search-outline"
-      title={t("library.picker.noMatchTitle")}
-      message={getReason()}
-      action={{ label: t("library.picker.clearFilters"), onPress: clearFilters }}
-    />
+    <View style={styles.noMatch}>
+      <StatusMessage
+        icon="search-outline"
+        title={t("library.picker.noMatchTitle")}
+        message={getReason()}
+        action={{ label: t("library.picker.clearFilters"), onPress: clearFilters }}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: 10 },
+  // At the top instead of centred, to stay clear of the keyboard.
+  noMatch: { paddingTop: space.sm },
 });

@@ -59,6 +59,7 @@ const useStyles = createThemedStyles((palette) => ({
     paddingVertical: 0,
     borderRadius: radius.md,
     backgroundColor: palette.muted,
+    outlineColor: palette.accent,
     color: palette.text,
     // A line height would push the text off centre in an iOS text field.
     fontFamily: textStyles.body.fontFamily,

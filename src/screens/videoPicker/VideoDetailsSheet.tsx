@@ -145,7 +145,7 @@ function VideoProperties({ video }: { video: MediaAsset }) {
 const styles = StyleSheet.create({
   preview: { aspectRatio: 21 / 9 },
   properties: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md, padding: space.xs },
-  leftCell: { width: "65%", paddingRight: space.md },
-  rightCell: { width: "34%" },
+  leftCell: { width: "70%", paddingRight: space.sm },
+  rightCell: { width: "29%" },
   actions: { gap: space.sm },
 });

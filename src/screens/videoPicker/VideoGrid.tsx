@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useState } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MediaGrid } from "../../components/library/MediaGrid";
@@ -25,14 +25,10 @@ interface VideoGridProps {
   onClearSearch(): void;
 }
 
-export const VideoGrid = memo(function VideoGrid({
-  searchText,
-  selectMode,
-  onClearSearch,
-}: VideoGridProps) {
+export function VideoGrid({ searchText, selectMode, onClearSearch }: VideoGridProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fileInfo } = useLibrary();
+  const { fileInfo, revalidateVideoFiles } = useLibrary();
   const casting = useCasting();
   const { showToast } = useToaster();
   const castVideos = useCastVideos();
@@ -41,6 +37,9 @@ export const VideoGrid = memo(function VideoGrid({
   const list = useVideoList(searchText);
   const { videos, options, isMimeTypeSupported } = list;
   const { isActive: isSelecting, selectedVideos, toggleVideo } = selectMode;
+
+  // A cast can download a video from iCloud or find it deleted, with no library event.
+  useFocusEffect(revalidateVideoFiles);
 
   const playVideo = useCallback(
     (video: IndexedVideo, { fromStart }: { fromStart: boolean }) => {
@@ -109,4 +108,4 @@ export const VideoGrid = memo(function VideoGrid({
       )}
     </>
   );
-});
+}

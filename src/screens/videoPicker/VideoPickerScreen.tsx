@@ -1,11 +1,13 @@
-import { useCallback, useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ActionButton } from "../../components/ActionButton";
 import { PermissionGate } from "../../components/library/PermissionGate";
 import { MiniBar } from "../../components/miniBar/MiniBar";
 import { Page, PageFooter } from "../../components/Page";
+import { useLibrary } from "../../features/library/context";
 import { useFormatters } from "../../i18n/useFormatters";
+import { useStore } from "../../shared/react/useStore";
 import { FilterBar } from "./FilterBar";
 import { PickerHeader } from "./PickerHeader";
 import { SearchField } from "./SearchField";
@@ -30,18 +32,23 @@ export function VideoPickerScreen() {
 }
 
 function VideoBrowser({ selectMode }: { selectMode: SelectMode }) {
+  const isLibraryEmpty = useStore(
+    useLibrary().videos.getIndex(),
+    ({ status, assets }) => status !== "loading" && assets.length === 0,
+  );
   const [searchText, setSearchText] = useState("");
-  // The field updates on each key press, and the grid follows in an interruptible render.
-  const deferredSearchText = useDeferredValue(searchText);
-  const clearSearch = useCallback(() => setSearchText(""), []);
   return (
     <>
-      <SearchField text={searchText} onChange={setSearchText} />
-      <FilterBar />
+      {!isLibraryEmpty && (
+        <>
+          <SearchField text={searchText} onChange={setSearchText} />
+          <FilterBar />
+        </>
+      )}
       <VideoGrid
-        searchText={deferredSearchText}
+        searchText={searchText}
         selectMode={selectMode}
-        onClearSearch={clearSearch}
+        onClearSearch={() => setSearchText("")}
       />
     </>
   );

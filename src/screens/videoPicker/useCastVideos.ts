@@ -3,16 +3,16 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { useToaster } from "../../components/Toast";
 import { useCasting } from "../../features/casting/context";
 import type { CastVideosRequest } from "../../features/casting/types";
+import { useConnectTvToast } from "../useConnectTvToast";
 
 /** Returns a function that casts and opens Now Playing, or says that no TV can and returns false. */
 export function useCastVideos() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { videos } = useCasting();
-  const { showToast } = useToaster();
+  const showConnectTvToast = useConnectTvToast();
 
   return useCallback(
     (request: CastVideosRequest): boolean => {
@@ -21,12 +21,9 @@ export function useCastVideos() {
         navigation.navigate("NowPlaying");
         return true;
       }
-      showToast(t("library.picker.noTv"), {
-        label: t("common.tabs.Devices"),
-        onPress: () => navigation.navigate("Tabs", { screen: "Devices" }, { pop: true }),
-      });
+      showConnectTvToast(t("library.picker.noTv"));
       return false;
     },
-    [navigation, showToast, t, videos],
+    [navigation, showConnectTvToast, t, videos],
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useToaster } from "../../components/Toast";
@@ -42,15 +42,6 @@ export function useSelectMode() {
     else navigation.dispatch(action);
   });
 
-  return useMemo(
-    () => ({
-      isActive,
-      selectedVideos,
-      toggleVideo,
-      clear: selection.clear,
-      enter: () => setIsActive(true),
-      exit,
-    }),
-    [isActive, selectedVideos, toggleVideo, selection, exit],
-  );
+  const enter = () => setIsActive(true);
+  return { isActive, selectedVideos, toggleVideo, clear: selection.clear, enter, exit };
 }

@@ -1,0 +1,5 @@
+import type { MediaPermission } from "./types";
+
+export function allowsReading(permission: MediaPermission | null): boolean {
+  return permission === "granted" || permission === "limited";
+}
