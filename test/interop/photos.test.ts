@@ -1,9 +1,11 @@
 import path from "node:path";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
+import { sleep } from "../../src/shared/async";
 import { RENDERERS, startTvLab, type TvLab } from "./lab/tvLab";
 
 const COLORS = ["red", "lime", "blue"];
+const SWIPE_INTERVAL_MS = 150;
 
 describe.each(RENDERERS)("%s", (renderer) => {
   let lab: TvLab<typeof import("./photos.scenario")>;
@@ -22,6 +24,14 @@ describe.each(RENDERERS)("%s", (renderer) => {
       await lab.phone.showPhoto(index);
       await expectColorOnScreen(color);
     }
+  });
+
+  it("ends on the last photo of several fast swipes", async () => {
+    for (const index of [1, 2, 1, 2, 1, 2, 1, 0]) {
+      await sleep(SWIPE_INTERVAL_MS);
+      await lab.phone.showPhoto(index);
+    }
+    await expectColorOnScreen("red");
   });
 
   it("shows a slideshow in order", async () => {
