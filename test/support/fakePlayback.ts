@@ -16,7 +16,7 @@ export type PlaybackMethod =
   | "setVolume"
   | "setMuted";
 
-export interface PlaybackCall {
+interface PlaybackCall {
   method: PlaybackMethod;
   discoveryKey: string;
   media?: TvMedia;

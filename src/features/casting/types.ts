@@ -5,7 +5,7 @@ import type { SessionControls, SessionDriver, SessionPlan } from "./sessionDrive
 import type { SessionErrorCode } from "./sessionError";
 
 export const SESSION_KINDS = ["video", "photo", "mirror", "remote"] as const;
-export type SessionKind = (typeof SESSION_KINDS)[number];
+type SessionKind = (typeof SESSION_KINDS)[number];
 
 /** The kinds that put media on the TV. A "remote" session exists only in the history. */
 export type CastKind = Exclude<SessionKind, "remote">;
@@ -88,7 +88,7 @@ export interface CastVideosRequest {
   fromStart?: boolean;
 }
 
-export type AddToQueueResult = "added" | "alreadyQueued" | "queueFull" | "noSession";
+type AddToQueueResult = "added" | "alreadyQueued" | "queueFull" | "noSession";
 
 export type VideoNotice =
   | { type: "resumed"; videoId: string; positionMs: number }
@@ -127,7 +127,7 @@ export interface ResumePoint {
   updatedAt: number;
 }
 
-export interface CastHistory {
+interface CastHistory {
   /** Part-watched videos, newest first. Updates on a pause, switch or end; never on a tick. */
   resumePoints: ReadableStore<readonly ResumePoint[]>;
   removeResumePoint(videoId: string): void;
