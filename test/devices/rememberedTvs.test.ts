@@ -1,10 +1,11 @@
 import { describe, expect, it, vi } from "vitest";
 
 import { sleep } from "../../src/shared/async";
-import { createFakeDevice } from "../support/fakeGateway";
+import { createFakeDevice, createFakeGateway } from "../support/fakeGateway";
 import {
   advanceTime,
   BEDROOM,
+  createPhone,
   flushUpdates,
   launchApp,
   launchConnectedApp,
@@ -17,6 +18,16 @@ async function launchPairedApp() {
   const app = await launchConnectedApp([createFakeDevice("mediaRenderer"), remote, bedroom]);
   return { app, remote, tvId: app.getTv().id };
 }
+
+it("lists a remembered TV as online without waiting for the batch interval", async () => {
+  const app = await launchConnectedApp([createFakeDevice("mediaRenderer")]);
+  await app.database.flush();
+  const { gateway } = createFakeGateway(app.script.devices);
+  const phone = await createPhone(gateway, { storedEntries: app.storedEntries });
+  phone.manager.start();
+  await advanceTime(1);
+  expect(phone.getTv().isOnline).toBe(true);
+});
 
 describe("stored records", () => {
   it("remembers a TV at its first successful connect", async () => {

@@ -67,7 +67,15 @@ export function createTvList(registry: DeviceRegistry) {
     BATCH_INTERVAL_MS,
     { leading: true, maxWait: BATCH_INTERVAL_MS },
   );
-  const unsubscribe = registry.subscribe(publishTvs);
+  const hasComeOnline = (tv: Tv) =>
+    tv.isRemembered &&
+    !tv.isOnline &&
+    registry.getTvDevices(tv.id).some(({ isOnline }) => isOnline);
+  const unsubscribe = registry.subscribe(() => {
+    publishTvs();
+    // A remembered TV answers within the batch that its own reconnect has started.
+    if (tvs.getState().some(hasComeOnline)) publishTvs.flush();
+  });
   return {
     tvs,
     dispose() {
