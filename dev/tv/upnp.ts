@@ -42,7 +42,7 @@ export function buildDeviceElement(
   embeddedDeviceXml = "",
 ): string {
   const serviceElements = services.map(
-    (service) => `<service>${buildXmlElements(service)}</service>`,
+    (service) => `<service>${buildXmlElements({ ...service, eventSubURL: "" })}</service>`,
   );
   return [
     "<device>",

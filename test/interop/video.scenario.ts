@@ -20,8 +20,8 @@ export async function connectToRenderer() {
 
 /** Starts `clips` as a hand-picked queue. */
 export async function castClips(clips: ClipOptions[]) {
-  const filePaths = await Promise.all(clips.map(createClip));
-  const videos = await Promise.all(filePaths.map(app.mediaLibrary.addFile));
+  const videos = [];
+  for (const clip of clips) videos.push(await app.mediaLibrary.addFile(await createClip(clip)));
   app.videos.castVideos({ videos, index: 0, isHandPicked: true, fromStart: true });
 }
 
@@ -38,7 +38,7 @@ export const retrySession = () => app.engine.retry();
 export const stopSession = () => app.engine.stop();
 export const setVolume = (level: number) => app.gateway.setVolume(getDiscoveryKey(), level);
 
-export const getVolume = () => app.gateway.getVolume(getDiscoveryKey());
+export const getVolumeLevel = async () => (await app.gateway.getVolume(getDiscoveryKey())).level;
 export const getTransportStatus = () => app.gateway.position(getDiscoveryKey());
 export const getSession = () => app.engine.session.getState();
 export const getLastSession = () => app.history.getSessions()[0];

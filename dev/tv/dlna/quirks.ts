@@ -49,6 +49,8 @@ export interface DlnaQuirks {
 
   /** Acknowledges SetVolume without applying it, like a TV that feeds a soundbar. */
   ignoresVolume?: boolean;
+  /** Rounds an odd level down to the even one below it. */
+  roundsVolumeDown?: boolean;
   /** Does not list SetVolume in its service description. */
   hasFixedVolume?: boolean;
 }

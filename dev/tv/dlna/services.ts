@@ -24,7 +24,8 @@ function createRenderingControlActions(tv: SimulatedTv, quirks: DlnaQuirks): Act
       const level = Number(desiredvolume);
       const isInRange = level >= 0 && level <= tv.screen.getState().maxVolume;
       if (!Number.isInteger(level) || !isInRange) throw new ActionFault(402);
-      if (!quirks.ignoresVolume) tv.setVolume(level);
+      if (!quirks.ignoresVolume)
+        tv.setVolume(quirks.roundsVolumeDown ? level - (level % 2) : level);
     },
   };
 }

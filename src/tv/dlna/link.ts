@@ -65,6 +65,6 @@ export async function openRendererLink(
   if (!renderer.renderingControl) return { media };
   return {
     media,
-    volume: createVolumeControl(createServiceCaller("renderingControl"), fetchVolumeScpd),
+    volume: createVolumeControl(createServiceCaller("renderingControl"), fetchVolumeScpd, signal),
   };
 }

@@ -10,7 +10,7 @@ import { isUpnpFault, UPNP_ERROR } from "./soap";
 /** Time that a renderer gets to carry out a command that it has already acknowledged. */
 const TRANSITION_TIMEOUT_MS = 3_000;
 const TRANSITION_POLL_INTERVAL_MS = 100;
-/** Kodi plays a video behind its home menu if the video follows Stop sooner than this. */
+/** Kodi can play a video behind its home menu when the video follows Stop immediately. */
 const STOP_SETTLE_MS = 300;
 
 /** Loads and plays media on renderers that disagree about the order of AVTransport actions. */

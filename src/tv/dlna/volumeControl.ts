@@ -1,3 +1,4 @@
+import { sleep } from "../../shared/async";
 import { TvError } from "../errors";
 import type { VolumeControl } from "../protocol";
 import { getChildText } from "../xml";
@@ -11,6 +12,8 @@ import {
 } from "./volumeRange";
 
 const MASTER_CHANNEL = { Channel: "Master" };
+/** Time that a renderer gets to report a level that it has accepted. */
+const VOLUME_SETTLE_MS = 300;
 
 function getMaxLevel({ minimum, maximum, step }: VolumeRange): number {
   return Math.floor((maximum - minimum) / step);
@@ -24,8 +27,10 @@ function clampLevel(level: number, range: VolumeRange): number {
 export function createVolumeControl(
   callAction: CallAction,
   fetchScpd: () => Promise<string>,
+  signal: AbortSignal,
 ): VolumeControl {
   let cachedRange: VolumeRange | null = null;
+  let reportedLevel: number | null = null;
 
   async function getRange(): Promise<VolumeRange> {
     cachedRange ??=
@@ -33,23 +38,40 @@ export function createVolumeControl(
     return cachedRange;
   }
 
+  async function readLevel(range: VolumeRange): Promise<number> {
+    const volume = readInteger(await callAction("GetVolume", MASTER_CHANNEL), "CurrentVolume");
+    if (volume === null) throw new TvError("invalidResponse", "CurrentVolume is not an integer");
+    return clampLevel((volume - range.minimum) / range.step, range);
+  }
+
+  async function writeLevel(level: number, range: VolumeRange) {
+    const volume = range.minimum + clampLevel(level, range) * range.step;
+    await callAction("SetVolume", { ...MASTER_CHANNEL, DesiredVolume: volume });
+  }
+
+  async function staysAtLevel(level: number, range: VolumeRange): Promise<boolean> {
+    if ((await readLevel(range)) !== level) return false;
+    await sleep(VOLUME_SETTLE_MS, signal);
+    return (await readLevel(range)) === level;
+  }
+
   return {
     async getVolume() {
       const range = await getRange();
-      const volume = readInteger(await callAction("GetVolume", MASTER_CHANNEL), "CurrentVolume");
-      if (volume === null) throw new TvError("invalidResponse", "CurrentVolume is not an integer");
+      const level = await readLevel(range);
+      reportedLevel = level;
       const mute = await awaitOptionalRequest(callAction("GetMute", MASTER_CHANNEL));
-      return {
-        level: clampLevel((volume - range.minimum) / range.step, range),
-        maxLevel: getMaxLevel(range),
-        isMuted: mute !== null && /^(1|true|yes)$/i.test(getChildText(mute, "CurrentMute")),
-        isFixed: range.isFixed,
-      };
+      const isMuted = mute !== null && /^(1|true|yes)$/i.test(getChildText(mute, "CurrentMute"));
+      return { level, maxLevel: getMaxLevel(range), isMuted, isFixed: range.isFixed };
     },
     async setVolume(level) {
+      const isSingleStepUp = reportedLevel === level - 1;
+      reportedLevel = null;
       const range = await getRange();
-      const volume = range.minimum + clampLevel(level, range) * range.step;
-      await callAction("SetVolume", { ...MASTER_CHANNEL, DesiredVolume: volume });
+      await writeLevel(level, range);
+      // Rygel rounds some levels down by one, so single steps would never get past them.
+      if (isSingleStepUp && (await staysAtLevel(level - 1, range)))
+        await writeLevel(level + 1, range);
     },
     async setMuted(isMuted) {
       await callAction("SetMute", { ...MASTER_CHANNEL, DesiredMute: isMuted ? 1 : 0 });

@@ -1,7 +1,8 @@
 import { expect, it, vi } from "vitest";
 
 import { createExampleProtocol, describeExampleDevice } from "../gateway/exampleProtocol";
-import { createGatewayFixture, installFakeClock } from "../gateway/gatewayFixture";
+import { createGatewayFixture } from "../gateway/gatewayFixture";
+import { installFakeClock } from "../socket/support/time";
 
 function createDnsSdFixture() {
   installFakeClock();

@@ -3,7 +3,8 @@ import { describe, expect, it, vi } from "vitest";
 
 import { startDlnaRenderer } from "../../../dev/tv/dlna/renderer";
 import { buildSsdpReply } from "../../../dev/tv/upnp";
-import { createGatewayFixture, installFakeClock, WAIT_OPTIONS } from "../gateway/gatewayFixture";
+import { createGatewayFixture, WAIT_OPTIONS } from "../gateway/gatewayFixture";
+import { installFakeClock } from "../socket/support/time";
 
 const SEARCH_TARGET = "urn:schemas-upnp-org:device:MediaRenderer:1";
 

@@ -6,7 +6,8 @@ import { createHeadlessApp } from "../../../dev/headless/headlessApp";
 import { SAMPLE_VIDEOS } from "../../../dev/samples/catalog";
 import type { DlnaQuirks } from "../../../dev/tv/dlna/quirks";
 import { startDlnaRenderer } from "../../../dev/tv/dlna/renderer";
-import { createGatewayFixture, installFakeClock } from "../gateway/gatewayFixture";
+import { createGatewayFixture } from "../gateway/gatewayFixture";
+import { installFakeClock } from "../socket/support/time";
 
 const CLOCK_STEP_MS = 100;
 const FAKE_TIMEOUT_MS = 100_000;

@@ -29,6 +29,16 @@ it.each([
   expect(tv.screen.getState().volume).toBe(expectedVolume);
 });
 
+it.each([
+  ["applies every level", {}, 13],
+  ["rounds the next level down", { roundsVolumeDown: true }, 14],
+])("steps up from 12 on a TV that %s", async (_description, quirks, expectedVolume) => {
+  const { gateway, key, tv } = await connectRenderer(quirks, 30);
+  tv.setVolume(12);
+  await gateway.setVolume(key, (await gateway.getVolume(key)).level + 1);
+  expect(tv.screen.getState().volume).toBe(expectedVolume);
+});
+
 it("mutes and unmutes", async () => {
   const { gateway, key } = await connectRenderer();
   await gateway.setMuted(key, true);

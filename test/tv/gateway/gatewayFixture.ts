@@ -12,12 +12,6 @@ import type { DiscoveredDevice } from "../../../src/tv/types";
 
 export const WAIT_OPTIONS = { timeout: 20_000, interval: 10 };
 
-/** Fakes the clock only; sockets keep working. */
-export function installFakeClock(): void {
-  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] });
-  onTestFinished(() => void vi.useRealTimers());
-}
-
 /** The real gateway on a simulated network, which is closed when the test finishes. */
 export function createGatewayFixture(protocols = [dlnaProtocol]) {
   const network = createLoopbackNetwork();

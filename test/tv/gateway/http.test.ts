@@ -3,7 +3,8 @@ import { describe, expect, it, vi } from "vitest";
 import { createDeferred } from "../../../src/shared/async";
 import { isLocalAddress, resolveDeviceUrl } from "../../../src/tv/addresses";
 import { fetchText } from "../../../src/tv/http";
-import { createGatewayFixture, installFakeClock } from "./gatewayFixture";
+import { createGatewayFixture } from "./gatewayFixture";
+import { installFakeClock } from "../socket/support/time";
 
 describe("fetchText", () => {
   it("asks the device to close the connection", async () => {
