@@ -1,8 +1,8 @@
 /** The JavaScript halves of react-native-udp and react-native-zeroconf run unchanged. */
-import { beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { browseDnsSd, localNetworkPermission } from "../../src/platform/network/dnsSd";
-import { openUdp } from "../../src/platform/network/udp";
+import { openUdp, SEND_TIMEOUT_MS } from "../../src/platform/network/udp";
 
 const { nativeEvents, udpModule, zeroconfModule } = await vi.hoisted(async () => {
   const { EventEmitter } = await import("node:events");
@@ -56,6 +56,16 @@ describe("openUdp", () => {
     const socket = await openUdp(options);
     await socket.send(new TextEncoder().encode("search"), 1900, "127.0.0.2");
     expect(udpModule.send.mock.lastCall?.slice(1, 4)).toEqual([btoa("search"), 1900, "127.0.0.2"]);
+  });
+
+  it("rejects a send that the native socket never completes", async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const socket = await openUdp(options);
+    const pendingSend = socket.send(Buffer.from("search"), 1900, "127.0.0.2");
+    const rejection = expect(pendingSend).rejects.toThrow("timed out");
+    await vi.advanceTimersByTimeAsync(SEND_TIMEOUT_MS);
+    await rejection;
   });
 
   it("closes the native socket when binding fails", async () => {

@@ -1,7 +1,13 @@
 import dgram from "react-native-udp";
 
-import { createDeferred } from "../../shared/async";
+import { createDeferred, withTimeout } from "../../shared/async";
 import type { UdpOptions, UdpSocket } from "../../tv/network";
+
+/**
+ * When a send fails on iOS, as it does until local network access is granted, the library closes
+ * the native socket and neither calls back nor emits an error.
+ */
+export const SEND_TIMEOUT_MS = 1_000;
 
 /** Binding to the Wi-Fi address selects the interface; `setMulticastInterface` is a no-op. */
 export async function openUdp({ localAddress, onMessage }: UdpOptions): Promise<UdpSocket> {
@@ -27,13 +33,18 @@ export async function openUdp({ localAddress, onMessage }: UdpOptions): Promise<
   await bound.promise;
 
   return {
-    send: (data, port, host) =>
-      new Promise((resolve, reject) => {
-        if (isClosed) return reject(new Error("UDP socket is closed"));
-        socket.send(data, undefined, undefined, port, host, (error) =>
-          error ? reject(error) : resolve(),
-        );
-      }),
+    async send(data, port, host) {
+      if (isClosed) throw new Error("UDP socket is closed");
+      const sent = createDeferred();
+      socket.send(data, undefined, undefined, port, host, (error) =>
+        error ? sent.reject(error) : sent.resolve(),
+      );
+      await withTimeout(
+        sent.promise,
+        SEND_TIMEOUT_MS,
+        () => new Error(`Sending to ${host}:${port} timed out after ${SEND_TIMEOUT_MS} ms`),
+      );
+    },
     close,
   };
 }
