@@ -10,6 +10,7 @@ import { Platform } from "react-native";
 import { App } from "./src/app/App";
 import type { Services } from "./src/app/services";
 import { nativeCrypto } from "./src/platform/crypto";
+import { addAutoRestart } from "./src/platform/fileServer/autoRestart";
 import { createFileServer } from "./src/platform/fileServer/fileServer";
 import { createForegroundService } from "./src/platform/foregroundService";
 import { haptics } from "./src/platform/haptics";
@@ -31,15 +32,17 @@ void SplashScreen.preventAutoHideAsync();
 const isAndroid = Platform.OS === "android";
 const io = { network: nativeNetwork, crypto: nativeCrypto };
 const assetReader = isAndroid ? androidAssetReader : createIosAssetReader();
+const fileServer = createFileServer(assetReader);
+const system = createSystemServices();
 
 const services: Services = {
-  ...createSystemServices(),
+  ...system,
   gateway: createDeviceGateway(io),
   storage: AsyncStorage,
   secrets: secretStorage,
   localNetworkPermission,
   mediaLibrary: createMediaLibrary(assetReader, nativeCrypto.getRandomBytes),
-  fileServer: createFileServer(assetReader),
+  fileServer: isAndroid ? fileServer : addAutoRestart(fileServer, nativeNetwork, system),
   photoConverter: createPhotoConverter(assetReader),
   backgroundTask: isAndroid ? createForegroundService() : screenWakeLock,
   haptics,
