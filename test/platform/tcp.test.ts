@@ -24,6 +24,8 @@ vi.mock("react-native-tcp-socket", async () => {
 vi.mock("react-native-quick-base64", () => ({
   fromByteArray: (data: Uint8Array) => Buffer.from(data).toString("base64"),
 }));
+const deleteIdentity = vi.hoisted(() => vi.fn());
+vi.mock("../../modules/keychain", () => ({ getKeychain: () => ({ deleteIdentity }) }));
 
 const OPTIONS = { host: "127.0.0.2", port: 8009, timeoutMs: 5_000 };
 
@@ -136,17 +138,35 @@ describe.each([
 describe("TLS keys", () => {
   const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
   const privateKeyPem = privateKey.export({ type: "pkcs8", format: "pem" }).toString();
+  const identity = { certificatePem: "certificate", privateKeyPem };
 
   it.each([
     ["android", "BEGIN PRIVATE KEY"],
     ["ios", "BEGIN RSA PRIVATE KEY"],
   ])("passes the client key to %s as %s", async (os, expectedHeader) => {
     Platform.OS = os;
-    const identity = { certificatePem: "certificate", privateKeyPem };
     await completeConnect(connectTls({ ...OPTIONS, identity }));
     const { key = "" } = tcpModule.startTLS.mock.lastCall![1];
     expect(key).toContain(expectedHeader);
     expect(createPrivateKey(key).equals(privateKey)).toBe(true);
+  });
+
+  it("deletes the identity from the iOS keychain once the handshake has completed", async () => {
+    Platform.OS = "ios";
+    const pendingConnection = connectTls({ ...OPTIONS, identity });
+    await vi.advanceTimersByTimeAsync(0);
+    expect(deleteIdentity).not.toHaveBeenCalled();
+    await completeConnect(pendingConnection);
+    const { keyAlias, certAlias } = tcpModule.startTLS.mock.lastCall![1];
+    expect(deleteIdentity).toHaveBeenCalledExactlyOnceWith(keyAlias, certAlias);
+  });
+
+  it("deletes the identity from the iOS keychain when the handshake fails", async () => {
+    Platform.OS = "ios";
+    const pendingConnection = connectTls({ ...OPTIONS, identity });
+    emitNativeEvent("error", await getLatestSocketId(), { error: "Handshake failed" });
+    await expect(pendingConnection).rejects.toThrow("Handshake failed");
+    expect(deleteIdentity).toHaveBeenCalledOnce();
   });
 
   it("normalizes the peer's public key", async () => {

@@ -3,7 +3,8 @@ import pLimit from "p-limit";
 import { Platform } from "react-native";
 import TcpSockets from "react-native-tcp-socket";
 
-import { withTimeout } from "../../shared/async";
+import { getKeychain } from "../../../modules/keychain";
+import { ignoreError, withTimeout } from "../../shared/async";
 import { createRsaPublicKey } from "../../tv/clientCertificate";
 import type {
   ClientIdentity,
@@ -20,6 +21,9 @@ import { wrapSocket } from "./tcpConnection";
 const CONNECT_CONCURRENCY = Platform.OS === "android" ? 1 : Infinity;
 const limitTcpConnects = pLimit(CONNECT_CONCURRENCY);
 const limitTlsConnects = pLimit(CONNECT_CONCURRENCY);
+
+const CLIENT_KEY_ALIAS = "tv-client-key";
+const CLIENT_CERTIFICATE_ALIAS = "tv-client-cert";
 
 /** Android rejects with this message when the certificate's key is not RSA. */
 const NON_RSA_KEY_MESSAGE = "Error processing certificate";
@@ -61,7 +65,18 @@ function getIdentityOptions({ certificatePem, privateKeyPem }: ClientIdentity) {
     Platform.OS === "ios"
       ? forge.pki.privateKeyToPem(forge.pki.privateKeyFromPem(privateKeyPem))
       : privateKeyPem;
-  return { key, cert: certificatePem, keyAlias: "tv-client-key", certAlias: "tv-client-cert" };
+  return {
+    key,
+    cert: certificatePem,
+    keyAlias: CLIENT_KEY_ALIAS,
+    certAlias: CLIENT_CERTIFICATE_ALIAS,
+  };
+}
+
+/** On iOS each handshake copies the identity into the keychain, where it would outlive Forget. */
+async function deleteIdentityCopy(): Promise<void> {
+  if (Platform.OS !== "ios") return;
+  await getKeychain().deleteIdentity(CLIENT_KEY_ALIAS, CLIENT_CERTIFICATE_ALIAS);
 }
 
 async function readPeerPublicKey(socket: TcpSockets.TLSSocket): Promise<RsaPublicKey | null> {
@@ -91,7 +106,11 @@ export function connectTls(options: TlsOptions): Promise<TlsConnection> {
       rejectUnauthorized: false,
     };
     const socket = TcpSockets.connectTLS(tlsOptions);
-    const connection = await waitForConnection(socket, options);
-    return { ...connection, getPeerPublicKey: () => readPeerPublicKey(socket) };
+    try {
+      const connection = await waitForConnection(socket, options);
+      return { ...connection, getPeerPublicKey: () => readPeerPublicKey(socket) };
+    } finally {
+      if (options.identity) deleteIdentityCopy().catch(ignoreError);
+    }
   });
 }

@@ -9,7 +9,7 @@ export const Platform = { OS: "android" };
 
 export const tcpModule = {
   connect: vi.fn<(socketId: number, host: string, port: number) => void>(),
-  startTLS: vi.fn<(socketId: number, options: { key?: string }) => void>(),
+  startTLS: vi.fn<(socketId: number, options: Record<string, string>) => void>(),
   write: vi.fn<(socketId: number, base64: string, messageId: number) => void>(),
   listen: vi.fn<(serverId: number) => void>(),
   getPeerCertificate: vi.fn(),
