@@ -45,7 +45,8 @@ const config: ExpoConfig = {
     entitlements: { "com.apple.developer.networking.multicast": true },
     infoPlist: {
       ...PERMISSION_TEXTS.en,
-      NSBonjourServices: ["_googlecast._tcp", "_androidtvremote2._tcp"],
+      // The last type is for the permission check in src/platform/network/dnsSd.ts.
+      NSBonjourServices: ["_googlecast._tcp", "_androidtvremote2._tcp", "_sofabeam._tcp"],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },

@@ -121,12 +121,16 @@ describe("iOS project", () => {
     expect(strings).toMatch(new RegExp(`${key} = ".+电视.+";`));
   });
 
-  it("lists every DNS-SD service type that a protocol browses", () => {
+  it("lists every DNS-SD service type that the app browses", () => {
     const serviceTypes = PROTOCOLS.flatMap(({ discovery }) =>
       discovery.kind === "dnsSd" ? [`_${discovery.serviceType}._tcp`] : [],
     );
     // expo-dev-client adds its own type and strips it from release builds.
-    expect(readInfoPlist().NSBonjourServices).toEqual([...serviceTypes, "_expo._tcp"]);
+    expect(readInfoPlist().NSBonjourServices).toEqual([
+      ...serviceTypes,
+      "_sofabeam._tcp",
+      "_expo._tcp",
+    ]);
   });
 
   it("allows plain HTTP on the local network only", () => {

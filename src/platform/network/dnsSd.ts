@@ -4,8 +4,11 @@ import type { LocalNetworkPermission } from "../../features/devices/types";
 import type { Unsubscribe } from "../../shared/emitter";
 import type { DnsSdService } from "../../tv/network";
 
-/** iOS tests the permission by browsing, so this type must be listed in NSBonjourServices. */
-const ACCESS_CHECK_SERVICE_TYPE = "googlecast";
+/**
+ * On iOS the check advertises a service of this type and browses for it, so the type must be listed
+ * in NSBonjourServices. A TV's type would announce the phone to the network as a TV.
+ */
+const ACCESS_CHECK_SERVICE_TYPE = "sofabeam";
 
 /** Each Zeroconf instance has its own native scan, so overlapping browses do not interfere. */
 export function browseDnsSd(
