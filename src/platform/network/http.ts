@@ -38,7 +38,8 @@ async function sendRequest(config: RequestConfig, signal: AbortSignal) {
     config,
     status: response.status,
     statusText: response.statusText,
-    headers: Object.fromEntries(response.headers),
+    // No caller reads them, and `response.headers` throws if a TV sends a malformed header line.
+    headers: {},
     data: response.body ? await readText(response.body, config) : "",
   };
 }
