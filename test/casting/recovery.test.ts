@@ -86,6 +86,23 @@ describe("a lost connection", () => {
   });
 });
 
+describe("a link that became stale while the app was idle", () => {
+  it("is reopened by the first cast, which plays without an error", async () => {
+    const app = await createCastingHarness();
+    app.player.getReply = () => (app.connector.reconnectCount ? {} : { errorCode: "unreachable" });
+    await app.startVideos([FILM]);
+    expect(app.getSession().status).toBe("playing");
+  });
+
+  it("is reopened only once when the TV refuses the load again", async () => {
+    const app = await createCastingHarness();
+    app.setReplies({ setMedia: { errorCode: "unreachable" } });
+    await app.startVideos([FILM]);
+    expect(app.getSession().errorCode).toBe("tvUnreachable");
+    expect(app.connector.reconnectCount).toBe(1);
+  });
+});
+
 describe("Retry", () => {
   async function retryAfterWifiReturns(app: Awaited<ReturnType<typeof loseWifiAfterTwoMinutes>>) {
     app.setPhoneAddress(PHONE_ADDRESS);
@@ -135,6 +152,15 @@ describe("Retry", () => {
       expect(app.getCalls("setMedia")[1]?.media?.startPositionMs).toBe(TWO_MINUTES_MS);
     },
   );
+
+  it("stops a rejoined TV that stands still before it loads again", async () => {
+    const app = await loseWifiAfterTwoMinutes();
+    app.player.isFrozen = true;
+    await retryAfterWifiReturns(app);
+    await advanceTime(5_000);
+
+    expect(app.getCommands()).toEqual(["setMedia", "play", "stop", "setMedia", "play"]);
+  });
 
   it("loads from the phone's new address, at the TV's position", async () => {
     const app = await playFilmForTwoMinutes();

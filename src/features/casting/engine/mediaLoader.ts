@@ -22,6 +22,7 @@ interface MediaLoaderOptions {
 export function createMediaLoader({ driver, controls, transport, resources }: MediaLoaderOptions) {
   /** The URL of the current item, from when the TV accepted it. */
   let loadedUrl: string | null = null;
+  let isRejoinedItem = false;
   let taskHold: BackgroundTaskHold | undefined;
 
   function monitorMedia(mediaUrl: string, signal: AbortSignal): Promise<void> {
@@ -37,6 +38,9 @@ export function createMediaLoader({ driver, controls, transport, resources }: Me
 
   async function loadMedia(target: SessionTarget, signal: AbortSignal): Promise<void> {
     loadedUrl = null;
+    // After an outage the TV may be waiting for data, and cutting its stream can hang its player.
+    if (isRejoinedItem) await stopTv().catch(ignoreError);
+    isRejoinedItem = false;
     const media = await resources.runExclusive(() => {
       if (signal.aborted) return null;
       return driver.prepareMedia({
@@ -71,6 +75,7 @@ export function createMediaLoader({ driver, controls, transport, resources }: Me
     const isServing = await resources.runExclusive(
       () => !signal.aborted && resources.restoreServer(target.localAddress),
     );
+    isRejoinedItem = isServing;
     if (isServing && !signal.aborted) driver.onRejoined?.(status);
     return isServing;
   }
