@@ -1,26 +1,9 @@
-import { createServer } from "node:http";
-import { onTestFinished } from "vitest";
-
-import { startServer } from "../../../dev/network/servers";
 import type { DlnaQuirks } from "../../../dev/tv/dlna/quirks";
-import { getDlnaHeaders } from "../../../src/tv/dlna/contentFeatures";
 import type { TvMedia } from "../../../src/tv/types";
 import { createGatewayFixture } from "../gateway/gatewayFixture";
+import { startMediaServer } from "../socket/support/media";
 
 export const VIDEO_DURATION_MS = 7_200_000;
-
-/** The simulated TV takes a video's duration from the metadata when the file has none. */
-async function startMediaServer(): Promise<string> {
-  const server = await startServer(
-    createServer((request, response) => {
-      response.writeHead(request.url === "/missing" ? 404 : 200, getDlnaHeaders("video"));
-      if (request.url === "/live") response.write("endless stream");
-      else response.end("file content");
-    }),
-  );
-  onTestFinished(server.close);
-  return `http://127.0.0.1:${server.port}`;
-}
 
 /** Finds and connects one simulated renderer. */
 export async function connectRenderer(quirks: DlnaQuirks = {}, maxVolume?: number) {

@@ -141,13 +141,13 @@ describe("metadata", () => {
 
   it("announces a live stream as sender-paced", async () => {
     const { tv, playVideo } = await connectRenderer();
-    await playVideo("live", { kind: "live", mimeType: "video/mpeg", durationMs: null });
+    await playVideo("live.mpegts", { kind: "live", mimeType: "video/mpeg", durationMs: null });
     expect(tv.player.getPlayback()).toMatchObject({ state: "playing", media: { kind: "live" } });
   });
 
   it("reports a file that the TV cannot fetch as rejected media", async () => {
     const { playVideo } = await connectRenderer();
-    await expect(playVideo("missing")).rejects.toMatchObject({ code: "mediaRejected" });
+    await expect(playVideo("missing.mp4")).rejects.toMatchObject({ code: "mediaRejected" });
   });
 });
 

@@ -4,6 +4,7 @@ import { onTestFinished } from "vitest";
 
 import { LOOPBACK_ADDRESS, startServer } from "../../../../dev/network/servers";
 import type { SimulatedTv } from "../../../../dev/tv/types";
+import { getContentFeatures } from "../../../../src/tv/dlna/contentFeatures";
 import type { TvMedia } from "../../../../src/tv/types";
 import { createTestBed } from "./testBed";
 
@@ -12,6 +13,7 @@ export const VIDEO_DURATION_MS = 3_600_000;
 /** The simulated player decodes nothing, so any bytes will do for a file. */
 export async function startMediaServer(): Promise<string> {
   const server = createServer(({ url }, response) => {
+    response.setHeader("contentFeatures.dlna.org", getContentFeatures("video"));
     if (url === "/missing.mp4") response.writeHead(404).end();
     else if (url === "/live.mpegts") response.flushHeaders();
     else response.end(url === "/live.hls" ? "#EXTM3U\n" : "content");
