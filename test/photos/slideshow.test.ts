@@ -38,6 +38,16 @@ it("shows each photo on a TV that takes longer than the interval to load one", a
   expect(harness.getSession()).toMatchObject({ currentIndex: 1, loadStage: null });
 });
 
+it("waits for a TV that accepts a photo at once and then loads it for 4 s", async () => {
+  const harness = await startSlideshow(3);
+  harness.setReplies({ setMedia: { isIgnored: true }, play: { isIgnored: true } });
+  harness.setTvStatus({ state: "loading", url: null });
+  await advanceTime(3_000 + 4_000);
+  harness.setTvStatus({ state: "playing" });
+  await advanceTime(2_000);
+  expect(harness.getSession()).toMatchObject({ currentIndex: 1, loadStage: null });
+});
+
 it("gives a photo that was swiped to a full interval", async () => {
   const harness = await startSlideshow(5);
   await advanceTime(2_900);

@@ -1,5 +1,6 @@
 import { ignoreError, withTimeout } from "../../../shared/async";
-import type { TransportStatus } from "../../../tv/types";
+import { isTvError } from "../../../tv/errors";
+import type { TransportStatus, TvMedia } from "../../../tv/types";
 import type { SessionControls, SessionDriver } from "../sessionDriver";
 import { SessionError } from "../sessionError";
 import { isSameMediaUrl } from "./mediaUrl";
@@ -10,18 +11,23 @@ import type { Transport } from "./transport";
 
 /** How long clean-up waits for the TV to answer Stop before it cuts the stream. */
 const STOP_TIMEOUT_MS = 2_000;
+/** A request that fails within this time was refused rather than timed out. */
+const MAX_REFUSAL_DELAY_MS = 4_000;
 
 interface MediaLoaderOptions {
   driver: SessionDriver;
   controls: SessionControls;
   transport: Transport;
   resources: SessionResources;
+  reconnectTv(): Promise<unknown>;
 }
 
 /** Puts one session's media on the TV and takes it off again. */
-export function createMediaLoader({ driver, controls, transport, resources }: MediaLoaderOptions) {
-  /** The URL of the current item, from when the TV accepted it. */
+export function createMediaLoader(options: MediaLoaderOptions) {
+  const { driver, controls, transport, resources, reconnectTv } = options;
+  /** The URL of the current item, from when it is sent: a TV may play it despite a timeout. */
   let loadedUrl: string | null = null;
+  let hasItemStarted = false;
   let isRejoinedItem = false;
   let taskHold: BackgroundTaskHold | undefined;
 
@@ -31,13 +37,31 @@ export function createMediaLoader({ driver, controls, transport, resources }: Me
       signal,
       readStatus: transport.readStatus,
       isLoading: () => controls.getSession().loadStage !== null,
-      onStatus: (status) => driver.onStatus(status),
+      onStatus(status) {
+        driver.onStatus(status);
+        hasItemStarted = controls.getSession().loadStage === null;
+      },
       onTakeover: () => controls.end("takenOver"),
     });
   }
 
+  /** A TV that has restarted since its link was opened may be on another port or address. */
+  async function sendMedia(media: TvMedia, signal: AbortSignal): Promise<void> {
+    const sentAt = Date.now();
+    try {
+      await transport.loadMedia(media, signal);
+    } catch (error) {
+      const isRefused =
+        isTvError(error, "unreachable") && Date.now() - sentAt < MAX_REFUSAL_DELAY_MS;
+      if (!isRefused || signal.aborted) throw error;
+      await reconnectTv();
+      await transport.loadMedia(media, signal);
+    }
+  }
+
   async function loadMedia(target: SessionTarget, signal: AbortSignal): Promise<void> {
     loadedUrl = null;
+    hasItemStarted = false;
     // After an outage the TV may be waiting for data, and cutting its stream can hang its player.
     if (isRejoinedItem) await stopTv().catch(ignoreError);
     isRejoinedItem = false;
@@ -52,10 +76,9 @@ export function createMediaLoader({ driver, controls, transport, resources }: Me
       });
     });
     if (!media || signal.aborted) return;
-    await transport.loadMedia(media, signal);
-    if (signal.aborted) return;
     loadedUrl = media.url;
-    driver.onLoaded?.();
+    await sendMedia(media, signal);
+    if (!signal.aborted) driver.onLoaded?.();
   }
 
   const canRejoin = () => loadedUrl !== null && driver.onRejoined !== undefined;
@@ -71,13 +94,17 @@ export function createMediaLoader({ driver, controls, transport, resources }: Me
     const status = await readRejoinableStatus();
     if (!status || signal.aborted) return false;
     // Recorded first: if the phone's address has changed, the new load continues from here.
-    if (status.positionMs) controls.dispatch({ type: "progressed", positionMs: status.positionMs });
+    if (hasItemStarted && status.positionMs) {
+      controls.dispatch({ type: "progressed", positionMs: status.positionMs });
+    }
     const isServing = await resources.runExclusive(
       () => !signal.aborted && resources.restoreServer(target.localAddress),
     );
     isRejoinedItem = isServing;
-    if (isServing && !signal.aborted) driver.onRejoined?.(status);
-    return isServing;
+    if (!isServing || signal.aborted) return isServing;
+    if (hasItemStarted) driver.onRejoined?.(status);
+    else driver.onLoaded?.();
+    return true;
   }
 
   /** Rejoins or loads the current item, then polls until `signal` aborts. */

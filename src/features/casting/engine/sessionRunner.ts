@@ -42,8 +42,9 @@ export function createSessionRunner<Driver extends SessionDriver>(
 
   const controls = { getSession: () => session, dispatch, loadItem, sendCommand, fail, end };
   const driver = options.createDriver(controls);
-  const loader = createMediaLoader({ driver, controls, transport, resources });
   const resolveTarget = createTargetResolver(connector, wifi, plan);
+  const reconnectTv = () => resolveTarget(true);
+  const loader = createMediaLoader({ driver, controls, transport, resources, reconnectTv });
   let pendingRelease = Promise.resolve();
 
   function dispatch(action: SessionAction) {

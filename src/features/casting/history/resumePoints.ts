@@ -3,7 +3,7 @@ import { z, type ZodType } from "zod";
 import type { Database } from "../../../shared/storage/types";
 import { createStore, type ReadableStore } from "../../../shared/store";
 import type { ActiveSession, ResumePoint } from "../types";
-import { END_MARGIN_MS } from "../video/progressTracker";
+import { isNearEnd } from "../video/progressTracker";
 import { getCurrentVideo } from "../video/videoQueue";
 import { hasCrossedCheckpoint, MAX_HISTORY_LENGTH } from "./sessionLog";
 
@@ -50,7 +50,7 @@ export function createResumePoints(
   function savePosition(session: ActiveSession) {
     const { positionMs, durationMs } = session;
     const video = getCurrentVideo(session);
-    const isAtEnd = durationMs > 0 && positionMs >= durationMs - END_MARGIN_MS;
+    const isAtEnd = isNearEnd(positionMs, durationMs);
     if (positionMs < MIN_RESUME_POSITION_MS || isAtEnd) return collection.remove(video.id);
 
     // Parsing drops the fields that the library's index adds to an asset.

@@ -3,7 +3,7 @@ import { POLL_INTERVAL_MS } from "../engine/statusMonitor";
 import type { ActiveSession } from "../types";
 
 /** A video that stops this close to its end has been watched to the end. */
-export const END_MARGIN_MS = 5_000;
+const END_MARGIN_MS = 5_000;
 const LAST_SECOND_MS = 1_000;
 /** A seek lands on a key frame, which can be this far from the target. */
 const SEEK_TOLERANCE_MS = 10_000;
@@ -16,13 +16,19 @@ const STATE_SETTLE_POLLS = 2;
 const STOP_CONFIRMATION_POLLS = 2;
 const LAST_FRAME_POLLS = 3;
 const STALL_POLLS = 5;
+const STALL_TIMEOUT_POLLS = 30;
 
 type PlayState = "playing" | "paused";
 type Progress = Pick<ActiveSession, "status" | "positionMs" | "durationMs">;
 
 type ProgressReport =
   | { type: "progress"; state: PlayState; positionMs: number; durationMs: number }
-  | { type: "pending" | "finished" | "stopped" | "failed" | "stalled" | "closedWhilePaused" };
+  | { type: "stalled"; hasTimedOut: boolean }
+  | { type: "pending" | "finished" | "stopped" | "failed" | "closedWhilePaused" };
+
+export function isNearEnd(positionMs: number, durationMs: number): boolean {
+  return durationMs > 0 && positionMs >= durationMs - END_MARGIN_MS;
+}
 
 /** Interprets the polls of a video that has started. */
 export function createProgressTracker(startedAt: number) {
@@ -57,10 +63,14 @@ export function createProgressTracker(startedAt: number) {
   function reportStop(progress: Progress, playedMs: number): ProgressReport {
     const { positionMs, durationMs } = progress;
     const unobservedMs = Math.max(playedMs - POLL_INTERVAL_MS, 0);
-    if (durationMs > 0 && positionMs + unobservedMs >= durationMs - END_MARGIN_MS) {
-      return { type: "finished" };
-    }
+    if (isNearEnd(positionMs + unobservedMs, durationMs)) return { type: "finished" };
     return { type: stoppedPollCount >= STOP_CONFIRMATION_POLLS ? "stopped" : "pending" };
+  }
+
+  function reportStall({ positionMs, durationMs }: Progress): ProgressReport {
+    const hasTimedOut = motionlessPollCount >= STALL_TIMEOUT_POLLS;
+    if (hasTimedOut && isNearEnd(positionMs, durationMs)) return { type: "finished" };
+    return { type: "stalled", hasTimedOut };
   }
 
   function reportProgress(
@@ -71,6 +81,7 @@ export function createProgressTracker(startedAt: number) {
     const state = resolveState(status.state === "paused" ? "paused" : "playing");
     const durationMs = status.durationMs || progress.durationMs;
     if (status.positionMs === null) {
+      motionlessPollCount = 0;
       return { type: "progress", state, durationMs, positionMs: progress.positionMs + playedMs };
     }
 
@@ -81,7 +92,7 @@ export function createProgressTracker(startedAt: number) {
 
     const isInLastSecond = durationMs > 0 && positionMs >= durationMs - LAST_SECOND_MS;
     if (isInLastSecond && motionlessPollCount >= LAST_FRAME_POLLS) return { type: "finished" };
-    if (motionlessPollCount >= STALL_POLLS) return { type: "stalled" };
+    if (motionlessPollCount >= STALL_POLLS) return reportStall(progress);
     return { type: "progress", state, positionMs, durationMs };
   }
 
@@ -105,7 +116,7 @@ export function createProgressTracker(startedAt: number) {
     }
     if (isStopped) return reportStop(progress, playedMs);
     if (progress.status === "playing") motionlessPollCount += 1;
-    return { type: motionlessPollCount >= STALL_POLLS ? "stalled" : "pending" };
+    return motionlessPollCount >= STALL_POLLS ? reportStall(progress) : { type: "pending" };
   }
 
   return {

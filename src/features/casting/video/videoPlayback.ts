@@ -118,6 +118,7 @@ export function createVideoPlayback(controls: SessionControls, listeners: VideoP
         return hasRejoined ? reloadVideo() : controls.fail("mediaRejected");
       case "stalled":
         if (hasRejoined) reloadVideo();
+        else if (report.hasTimedOut) controls.fail("noPicture");
     }
   }
 
