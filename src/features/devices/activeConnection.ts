@@ -46,7 +46,9 @@ export function createActiveConnection(dependencies: AttemptDependencies) {
     if (!attempt || !tv) return connection.setState(null);
     if (isAddressReassigned(tv)) return closeAttempt();
     const { id: tvId, name, host, capabilities } = tv;
-    const nextConnection = { tvId, name, host, capabilities, links: attempt.getLinks() };
+    // A renderer that has changed its UDN has no record under the key of its old link.
+    const links = attempt.getLinks().filter((link) => registry.getDevice(link.discoveryKey));
+    const nextConnection = { tvId, name, host, capabilities, links };
     // Every sighting changes the registry; subscribers are notified only of a real change.
     if (JSON.stringify(nextConnection) !== JSON.stringify(connection.getState())) {
       connection.setState(nextConnection);

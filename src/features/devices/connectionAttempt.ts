@@ -92,7 +92,10 @@ export function createConnectionAttempt(
 
   function handleSighting(device: Device) {
     if (device.tvId !== tvId) return;
-    if (attemptedEndpoints.get(device.discoveryKey) === getEndpoint(device)) return;
+    const isNewEndpoint = attemptedEndpoints.get(device.discoveryKey) !== getEndpoint(device);
+    // A remote link is not tried again, because connecting can wake the TV or show its prompt.
+    const needsMediaLink = isConnected && !isRemote(device) && !hasLink(device);
+    if (!isNewEndpoint && !needsMediaLink) return;
     const allowsPairing = isUserInitiated && Date.now() - startedAt < PAIRING_WINDOW_MS;
     void runTask(device, allowsPairing, () => openEndpoint(device, allowsPairing));
   }

@@ -25,7 +25,7 @@ import type {
   TvConnector,
 } from "./types";
 
-/** Duration of the scan at launch and on pull to refresh. */
+/** Duration of the scan at launch, on a return to the foreground and on pull to refresh. */
 export const SCAN_DURATION_MS = 10_000;
 
 interface DeviceManagerServices {
@@ -55,8 +55,6 @@ export interface DeviceManager extends TvConnector {
   start(): void;
   /** Scans while the app is in the foreground, until the returned function is called. */
   holdScan(): Unsubscribe;
-  /** Searches again at once and scans for 10 s. */
-  rescan(): void;
   /** True as soon as one link is open; false on failure or when a later request supersedes it. */
   connectTv(tvId: string): Promise<boolean>;
   disconnect(): Promise<void>;
@@ -86,6 +84,10 @@ export function createDeviceManager(services: DeviceManagerServices): DeviceMana
   const autoReconnect = startAutoReconnect({ active, connector, settings, wifi });
   const stopOfflineMonitor = startOfflineMonitor({ ...discovery, wifi });
 
+  // A TV that was switched off and on in the meantime may be on another port or address.
+  const unsubscribeForeground = foreground.subscribe((isForeground) => {
+    if (isForeground && active.connection.getState()) scanner.startTimedScan(SCAN_DURATION_MS);
+  });
   const unsubscribeGateway = gateway.subscribe((event) => {
     if (event.type === "deviceSeen") void sightings.recordSighting(event.device);
     else rememberedTvs.saveCredential(event.discoveryKey, event.credential);
@@ -118,6 +120,7 @@ export function createDeviceManager(services: DeviceManagerServices): DeviceMana
     forgetTv: rememberedTvs.forgetTv,
     forgetAllTvs: rememberedTvs.forgetAllTvs,
     dispose() {
+      unsubscribeForeground();
       unsubscribeGateway();
       stopOfflineMonitor();
       active.closeAttempt();

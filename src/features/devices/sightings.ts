@@ -39,7 +39,10 @@ export function createSightings(gateway: DeviceGateway, registry: DeviceRegistry
   async function verifyOnline(device: Device): Promise<DiscoveredDevice | null> {
     const discovered = await checkDevice(device);
     const wasSeen = registry.getDevice(device.discoveryKey)?.lastSeenAt !== device.lastSeenAt;
-    if (!discovered && !wasSeen) registry.updateDevice(device.discoveryKey, { isOnline: false });
+    if (!discovered && !wasSeen) {
+      registry.updateDevice(device.discoveryKey, { isOnline: false });
+      removeReplacedDevices(registry, device.discoveryKey);
+    }
     return discovered;
   }
 

@@ -80,6 +80,8 @@ export interface TvConnector {
   connection: ReadableStore<TvConnection | null>;
   /** Reopens the links to the most recent TV at its current address. Rejects with a TvError. */
   reconnect(): Promise<TvConnection>;
+  /** Searches again at once and scans for 10 s. The links follow a TV that has moved. */
+  rescan(): void;
   /** Opens the connected TV's remote link, pairing first if necessary. Failures are toasts. */
   connectRemote(): Promise<void>;
   /** Reports that a call on an open link failed with "credentialRejected" or "publicKeyChanged". */
