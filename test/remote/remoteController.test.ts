@@ -34,6 +34,13 @@ describe("with a remote service", () => {
     expect(gateway.sendKey.mock.calls.map(([, key]) => key)).toEqual(["LEFT", "OK"]);
   });
 
+  it("searches for a TV that a key did not reach, since it may have moved", async () => {
+    const { remote, gateway, connector } = createRemoteFixture(links);
+    gateway.sendKey.mockRejectedValueOnce(new TvError("unreachable", "timeout"));
+    await remote.pressKey("OK");
+    expect(connector.rescan).toHaveBeenCalledOnce();
+  });
+
   it("offers to pair again when the TV has forgotten the phone", async () => {
     const { remote, gateway, connector } = createRemoteFixture(links);
     const error = new TvError("credentialRejected", "unauthorized");

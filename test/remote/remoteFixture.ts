@@ -23,7 +23,7 @@ export const KEY_LINK = {
 export function createRemoteFixture(links) {
   const gateway = { ...createFakePlayback(), sendKey: vi.fn(async () => undefined) };
   const connection = createStore({ tvId: "tv", capabilities: ["video"], links });
-  const connector = { connection, reportPairingLost: vi.fn() };
+  const connector = { connection, reportPairingLost: vi.fn(), rescan: vi.fn() };
   const engine = { session: createStore(null), recordRemoteUse: vi.fn() };
   const videos = { play: vi.fn(), pause: vi.fn() };
   const settings = createStore({ haptics: true });

@@ -3,6 +3,8 @@ import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { getVolumeMode } from "../../src/features/remote/availability";
 import { createRemoteFixture, KEY_LINK, RENDERER_LINK } from "./remoteFixture";
 
+const OTHER_LINK = { ...RENDERER_LINK, discoveryKey: "cast:other" };
+
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
@@ -91,6 +93,47 @@ it("keeps levels for a TV that only stops at its own limit", async () => {
 
 it("forgets the level when another TV is connected", async () => {
   const { remote, connection } = await createVolumeFixture();
-  connection.setState({ ...connection.getState(), tvId: "other" });
+  connection.setState({ ...connection.getState(), tvId: "other", links: [OTHER_LINK] });
   expect(remote.volume.state.getState().status).toBeNull();
+});
+
+it("keeps levels for a TV that takes 2 s to report a new level", async () => {
+  const { player, setLevels, getMode } = await createVolumeFixture();
+  player.getReply = () => ({ isIgnored: true });
+  setTimeout(() => (player.volume = { ...player.volume, level: 40 }), 2_000);
+  await setLevels(40);
+  expect(getMode()).toBe("level");
+});
+
+it("ignores the late answer to a read that preceded a write", async () => {
+  const { remote, player, setLevels } = await createVolumeFixture();
+  player.getReply = () => ({ delayMs: 4_000 });
+  void remote.volume.readStatus();
+  player.getReply = () => undefined;
+  await setLevels(40);
+  const expectedState = { status: { level: 40 }, appliesLevels: true };
+  expect(remote.volume.state.getState()).toMatchObject(expectedState);
+});
+
+it("does not step from the previous TV's level when its answer arrives late", async () => {
+  const { remote, player, connection } = await createVolumeFixture({ level: 80 });
+  player.getReply = () => ({ delayMs: 2_000 });
+  const lateRead = remote.volume.readStatus();
+  connection.setState({ ...connection.getState(), tvId: "other", links: [OTHER_LINK] });
+  player.volume = { ...player.volume, level: 10 };
+  await Promise.allSettled([lateRead, remote.pressKey("VOL_UP"), vi.runAllTimersAsync()]);
+  expect(player.volume.level).toBe(11);
+});
+
+it("forgets the level when another link of the TV, with its own range, takes over", async () => {
+  const { remote, connection } = await createVolumeFixture({}, [RENDERER_LINK, OTHER_LINK]);
+  connection.setState({ ...connection.getState(), links: [OTHER_LINK, RENDERER_LINK] });
+  expect(remote.volume.state.getState().status).toBeNull();
+});
+
+it("counts both of two quick presses of Mute", async () => {
+  const { remote, player } = await createVolumeFixture();
+  player.getReply = () => ({ delayMs: 500 });
+  await Promise.all([remote.pressKey("MUTE"), remote.pressKey("MUTE"), vi.runAllTimersAsync()]);
+  expect(player.volume.isMuted).toBe(false);
 });

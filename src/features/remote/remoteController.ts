@@ -33,6 +33,8 @@ export function createRemoteController({
   function reportFailure(error: unknown) {
     const isRejected = isTvError(error, "commandRejected", "unsupported");
     failureEmitter.emit(isRejected ? "rejected" : "unreachable");
+    // Lets the next key reach a TV that has restarted on another port or address.
+    if (!isRejected) connector.rescan();
   }
 
   /** Goes through the engine, so that the session shows the new status at once. */

@@ -5,8 +5,8 @@ import { TvError } from "../../tv/errors";
 import type { VolumeStatus } from "../../tv/types";
 import type { TvConnection } from "../devices/types";
 
-/** Some TVs keep reporting the old level for a moment after they accept a new one. */
-const READ_BACK_DELAY_MS = 1_000;
+/** Some TVs keep reporting the old level for a while after they accept a new one. */
+const READ_BACK_DELAY_MS = 3_000;
 
 export interface VolumeState {
   /** Null until it has been read. Shows the requested level while a write is under way. */
@@ -17,29 +17,36 @@ export interface VolumeState {
 
 const INITIAL_STATE: VolumeState = { status: null, appliesLevels: "unknown" };
 
+function findVolumeKey(connection: TvConnection | null): string | undefined {
+  return connection?.links.find(({ hasVolume }) => hasVolume)?.discoveryKey;
+}
+
 /** Reads and sets the absolute volume of the connected TV. Sends nothing until it is asked to. */
 export function createVolumeController(
   gateway: DeviceGateway,
   connection: ReadableStore<TvConnection | null>,
 ) {
   const store = createStore(INITIAL_STATE);
+  /** Cleared by anything that makes its answer out of date, which is then ignored. */
   let activeRead: Promise<VolumeStatus> | null = null;
   let activeWrite: Promise<void> | null = null;
   let readBackTimer: ReturnType<typeof setTimeout> | undefined;
   /** The level before the current series of writes; null when no series awaits its read-back. */
   let originalLevel: number | null = null;
 
+  // Two links of one TV can have different ranges, so a level is valid only for its own link.
   connection.subscribe((current, previous) => {
-    if (current?.tvId === previous?.tvId) return;
+    if (findVolumeKey(current) === findVolumeKey(previous)) return;
+    activeRead = null;
     clearTimeout(readBackTimer);
     originalLevel = null;
     store.setState(INITIAL_STATE);
   });
 
   function getDiscoveryKey(): string {
-    const link = connection.getState()?.links.find(({ hasVolume }) => hasVolume);
-    if (!link) throw new TvError("unsupported", "No connected link has a volume control");
-    return link.discoveryKey;
+    const discoveryKey = findVolumeKey(connection.getState());
+    if (!discoveryKey) throw new TvError("unsupported", "No connected link has a volume control");
+    return discoveryKey;
   }
 
   function setStatus(status: VolumeStatus) {
@@ -48,10 +55,14 @@ export function createVolumeController(
 
   /** Asks the TV, whose own remote may have changed the level, unless we are changing it. */
   async function readStatus(): Promise<VolumeStatus> {
-    if (originalLevel === null) {
-      activeRead ??= gateway.getVolume(getDiscoveryKey()).finally(() => (activeRead = null));
-      const status = await activeRead;
-      if (originalLevel === null) setStatus(status);
+    if (originalLevel !== null) return getKnownStatus();
+    activeRead ??= gateway.getVolume(getDiscoveryKey());
+    const read = activeRead;
+    try {
+      const status = await read;
+      if (read === activeRead) setStatus(status);
+    } finally {
+      if (read === activeRead) activeRead = null;
     }
     return getKnownStatus();
   }
@@ -95,6 +106,7 @@ export function createVolumeController(
     const status = getKnownStatus();
     if (status.isFixed) throw new TvError("unsupported", "The volume level of the TV is fixed");
     clearTimeout(readBackTimer);
+    activeRead = null;
     originalLevel ??= status.level;
     setStatus({ ...status, level: Math.min(Math.max(Math.round(level), 0), status.maxLevel) });
     activeWrite ??= writeLatestLevel().finally(() => (activeWrite = null));
@@ -107,9 +119,11 @@ export function createVolumeController(
   }
 
   async function toggleMute(): Promise<void> {
-    const isMuted = !(await readStatus()).isMuted;
-    await gateway.setMuted(getDiscoveryKey(), isMuted);
+    await readStatus();
+    const isMuted = !getKnownStatus().isMuted;
+    // Set before the write, so that a second press that shared the read toggles it back.
     setStatus({ ...getKnownStatus(), isMuted });
+    await gateway.setMuted(getDiscoveryKey(), isMuted);
   }
 
   const state: ReadableStore<VolumeState> = store;
