@@ -19,6 +19,9 @@ import {
   REMOTE_FIELDS,
 } from "./remoteMessages";
 
+/** How long after the TV's last message our own keys still count as activity on the link. */
+const MAX_UNCONFIRMED_ACTIVITY_MS = 30_000;
+
 export const credentialSchema = z.object({
   identity: z.object({ certificatePem: z.string(), privateKeyPem: z.string() }),
   keyPin: z.string(),
@@ -87,8 +90,10 @@ export async function openRemoteSession(
 
   return closeOnFailure(channel, async () => {
     const features = CLIENT_FEATURES & (await readOfferedFeatures(connection, channel, keyPin));
+    let lastMessageAtMs = Date.now();
 
     function answerMessage(message: ProtobufMessage): void {
+      lastMessageAtMs = Date.now();
       const reply = createReply(message, features);
       if (reply) channel.post(reply);
     }
@@ -108,7 +113,7 @@ export async function openRemoteSession(
       isOpen: channel.isOpen,
       sendKey(key) {
         // The TV pings only while the link is idle in both directions.
-        heartbeat.recordActivity();
+        if (Date.now() - lastMessageAtMs < MAX_UNCONFIRMED_ACTIVITY_MS) heartbeat.recordActivity();
         return channel.write(encodeKeyPress(key));
       },
     };

@@ -4,7 +4,7 @@ import { isTvError, TvError } from "../errors";
 import type { TcpConnection } from "../network";
 import type { StreamDecoder } from "./frames";
 import { createInbox, type InboxReader } from "./inbox";
-import { SILENCE_TIMEOUT_MS, startWatchdog, type Watchdog } from "./watchdog";
+import { startWatchdog, type Watchdog } from "./watchdog";
 
 /** A socket as a stream of decoded messages. Any fault closes it, and it never reopens. */
 export interface Channel<Message> extends InboxReader<Message> {
@@ -84,7 +84,7 @@ export function createChannel<Message>(
       if (closeError) throw closeError;
       watchdog = startWatchdog({
         sendPing: ping && (() => void write(ping).catch(ignoreError)),
-        onExpired: () => closeAsUnreachable(`was silent for ${SILENCE_TIMEOUT_MS} ms`),
+        onExpired: (timeoutMs) => closeAsUnreachable(`was silent for ${timeoutMs} ms`),
       });
       return watchdog;
     },

@@ -1,7 +1,10 @@
 const HEARTBEAT_INTERVAL_MS = 5_000;
 
 /** Three missed heartbeats and a margin. TVs drop a client after the same number. */
-export const SILENCE_TIMEOUT_MS = 16_000;
+const SILENCE_TIMEOUT_MS = 16_000;
+
+/** One missed ping from the TV and a margin. Keys restart this timeout, so it has to be short. */
+const TV_PING_TIMEOUT_MS = 8_000;
 
 export interface Watchdog {
   recordActivity(): void;
@@ -13,7 +16,7 @@ export interface Watchdog {
 interface WatchdogOptions {
   /** Omitted when the TV sends the pings. */
   sendPing?: () => void;
-  onExpired(): void;
+  onExpired(timeoutMs: number): void;
 }
 
 /**
@@ -21,6 +24,7 @@ interface WatchdogOptions {
  * wall-clock time, because timers do not run while the system suspends the app.
  */
 export function startWatchdog({ sendPing, onExpired }: WatchdogOptions): Watchdog {
+  const timeoutMs = sendPing ? SILENCE_TIMEOUT_MS : TV_PING_TIMEOUT_MS;
   let lastActivityAtMs = Date.now();
   let isRunning = true;
 
@@ -36,9 +40,9 @@ export function startWatchdog({ sendPing, onExpired }: WatchdogOptions): Watchdo
 
   function checkExpiry(): void {
     // The absolute value keeps a clock that was set back from postponing the expiry.
-    if (!isRunning || Math.abs(Date.now() - lastActivityAtMs) <= SILENCE_TIMEOUT_MS) return;
+    if (!isRunning || Math.abs(Date.now() - lastActivityAtMs) <= timeoutMs) return;
     stop();
-    onExpired();
+    onExpired(timeoutMs);
   }
 
   return {

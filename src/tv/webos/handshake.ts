@@ -77,6 +77,7 @@ function createSession(
   socket.addListener({ onClose: pointerSocket.close });
   pointerSocket.addListener({ onClose: socket.close });
   socket.startHeartbeat();
+  pointerSocket.startHeartbeat();
   return {
     isOpen: socket.isOpen,
     sendKey: (button) =>

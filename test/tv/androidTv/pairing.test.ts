@@ -129,3 +129,13 @@ test("keeps its connection while a steady stream of keys suppresses the TV's pin
   }
   expect(sockets.getConnectionCount()).toBe(connectionCount);
 });
+
+test("replaces a dead connection after one missed ping, before the next key", async () => {
+  const { gateway, discoveryKey, sockets, waitForKeys } =
+    await createPairedBed(startAndroidTvRemote);
+  sockets.silenceConnections();
+  await gateway.sendKey(discoveryKey, "DOWN");
+  await advanceClock(9_000);
+  await gateway.sendKey(discoveryKey, "OK");
+  await waitForKeys(["OK"]);
+});

@@ -79,6 +79,16 @@ describe.each(ALL_REMOTES)("%s remote", (_name, startSimulator) => {
     await waitForKeys(["OK", "HOME"]);
   });
 
+  test("replaces a dead connection while the viewer keeps pressing keys", async () => {
+    const { gateway, discoveryKey, sockets, receivedKeys } = await createPairedBed(startSimulator);
+    sockets.silenceConnections();
+    for (let pressCount = 0; pressCount < 20; pressCount++) {
+      await advanceClock(2_000);
+      await gateway.sendKey(discoveryKey, "DOWN");
+    }
+    await waitUntil(() => expect(receivedKeys).toContain("DOWN"));
+  });
+
   test("never replays a key that failed while the TV was unreachable", async () => {
     const bed = await createPairedBed(startSimulator);
     bed.tv.host.setReachable(false);

@@ -9,6 +9,7 @@ import { parseSocketUrl } from "../../../src/tv/webos/pointerSocket";
 import { createPairedBed } from "../socket/support/remotes";
 import { createMangledJsonArbitrary, PROPERTY_OPTIONS } from "../socket/support/streams";
 import { createTestBed, expectTvError } from "../socket/support/testBed";
+import { advanceClock } from "../socket/support/time";
 
 const TV_HOST = "127.0.0.2";
 const OTHER_HOST = "127.0.0.99";
@@ -40,6 +41,14 @@ test("reads the type of a reply whatever its payload holds", () => {
 });
 
 describe("pointer socket", () => {
+  test("is replaced when it dies unreported while the main socket stays open", async () => {
+    const { gateway, discoveryKey, sockets, waitForKeys } = await createPairedBed(startWebosRemote);
+    sockets.silenceLatestConnection();
+    await advanceClock(60_000);
+    await gateway.sendKey(discoveryKey, "OK");
+    await waitForKeys(["OK"]);
+  });
+
   test("is not opened on another host", async () => {
     const bed = await createTestBed((tv) =>
       startWebosRemote(tv, { pointerSocketHost: OTHER_HOST }),

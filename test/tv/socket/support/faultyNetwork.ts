@@ -53,6 +53,10 @@ export function createFaultyNetwork(network: TvNetwork) {
     silenceConnections() {
       for (const connection of connections) connection.isSilent = true;
     },
+    silenceLatestConnection() {
+      const connection = connections.at(-1);
+      if (connection) connection.isSilent = true;
+    },
     /** Delivers `data` on the latest connection, as if the TV had sent it. */
     injectData: (data: Uint8Array) => connections.at(-1)?.receiveData(data),
   };
