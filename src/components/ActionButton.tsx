@@ -3,7 +3,7 @@ import { Button } from "react-native-paper";
 
 import { COMPACT_FONT_SCALE } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { radius, textStyles, usePalette, type ColorName } from "./theme";
+import { radius, space, textStyles, usePalette, type ColorName } from "./theme";
 
 const VARIANT_COLORS = {
   primary: { fill: "accent", content: "onAccent" },
@@ -47,7 +47,7 @@ export function ActionButton({
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       style={[styles.button, style]}
       contentStyle={compact ? styles.compactContent : styles.content}
-      labelStyle={textStyles.title}
+      labelStyle={[textStyles.title, !icon && styles.plainLabel]}
     >
       {label}
     </Button>
@@ -56,6 +56,7 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.md },
+  plainLabel: { marginHorizontal: space.sm },
   content: { minHeight: 52 },
   compactContent: { minHeight: 48 },
 });

@@ -4,6 +4,8 @@ import { Text } from "react-native-paper";
 
 import { textStyles, usePalette, type ColorName, type TextVariant } from "./theme";
 
+/** The 200% that WCAG asks for. iOS offers about 350%, at which headings break inside words. */
+const MAX_FONT_SCALE = 2;
 /** Limit for text inside bars and badges whose height cannot grow freely. */
 export const COMPACT_FONT_SCALE = 1.3;
 
@@ -27,6 +29,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         textStyles[variant],

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useAnnouncement } from "../shared/react/useAnnouncement";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { TextButton } from "./TextButton";
@@ -15,6 +16,7 @@ interface NoticeBannerProps {
 
 export function NoticeBanner({ icon, tone, title, detail, action }: NoticeBannerProps) {
   const styles = useStyles();
+  useAnnouncement(tone === "accent" ? undefined : title);
   return (
     <View role="alert" style={[styles.banner, tone === "danger" && styles.dangerBanner]}>
       <Icon name={icon} size={24} color={tone} />

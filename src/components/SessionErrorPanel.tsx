@@ -1,16 +1,20 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useCasting } from "../features/casting/context";
 import type { SessionSummary } from "../features/casting/hooks";
 import { describeError } from "../features/casting/sessionText";
 import { useSystem } from "../shared/react/systemContext";
+import { useAnnouncement } from "../shared/react/useAnnouncement";
 import { useStore } from "../shared/react/useStore";
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { TextButton } from "./TextButton";
 import { createThemedStyles, radius, space } from "./theme";
+
+/** Fits "Choose another" at the default text size. With less room the buttons are stacked. */
+const MIN_BUTTON_WIDTH = 140;
 
 interface SessionErrorPanelProps {
   session: SessionSummary | null;
@@ -26,12 +30,16 @@ export function SessionErrorPanel({ session, onRetry, onChooseAnother }: Session
   const { engine } = useCasting();
   const { wifi, systemSettings } = useSystem();
   const isWifiOff = useStore(wifi, ({ address }) => address === null);
-  if (!session?.errorCode) return null;
+  const { fontScale } = useWindowDimensions();
+  const description = session?.errorCode ? describeError(t, session, session.errorCode) : null;
+  useAnnouncement(description?.title);
+  if (!session || !description) return null;
 
-  const { title, message } = describeError(t, session, session.errorCode);
+  const { title, message } = description;
+  const buttonStyle = [styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }];
   return (
     <View style={styles.panel}>
-      <View role="alert" aria-live="assertive" style={styles.description}>
+      <View role="alert" style={styles.description}>
         <Icon name="alert-circle" size={24} color="danger" />
         <View style={styles.text}>
           <AppText variant="title">{title}</AppText>
@@ -45,7 +53,7 @@ export function SessionErrorPanel({ session, onRetry, onChooseAnother }: Session
           compact
           label={t("common.retry")}
           onPress={onRetry ?? engine.retry}
-          style={styles.button}
+          style={buttonStyle}
         />
         {onChooseAnother && (
           <ActionButton
@@ -53,7 +61,7 @@ export function SessionErrorPanel({ session, onRetry, onChooseAnother }: Session
             variant="secondary"
             label={t("playback.chooseAnother")}
             onPress={onChooseAnother}
-            style={styles.button}
+            style={buttonStyle}
           />
         )}
       </View>
@@ -79,5 +87,5 @@ const useStyles = createThemedStyles((palette) => ({
   description: { flexDirection: "row", gap: 10 },
   text: { flex: 1, gap: 2 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 }));

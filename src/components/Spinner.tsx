@@ -11,5 +11,12 @@ interface SpinnerProps {
 export function Spinner({ size = "small", color = "accent" }: SpinnerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  return <ActivityIndicator aria-label={t("common.loading")} size={size} color={palette[color]} />;
+  // ActivityIndicator passes its props straight to the native view, which ignores aria-label.
+  return (
+    <ActivityIndicator
+      accessibilityLabel={t("common.loading")}
+      size={size}
+      color={palette[color]}
+    />
+  );
 }

@@ -1,8 +1,13 @@
-import { View, type TextInputProps } from "react-native";
+import { useEffect, useRef } from "react";
+import { View, type TextInput as NativeTextInput, type TextInputProps } from "react-native";
 import { TextInput } from "react-native-paper";
 
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { createThemedStyles, fontFamily, radius, space, textStyles } from "../../components/theme";
+import { useAnnouncement } from "../../shared/react/useAnnouncement";
+
+/** Android opens no keyboard for `autoFocus`, which runs before the modal's window has the focus. */
+const FOCUS_DELAY_MS = 250;
 
 type InputProps = Pick<
   TextInputProps,
@@ -25,6 +30,13 @@ interface SheetTextFieldProps extends InputProps {
 
 export function SheetTextField({ label, hint, error, isCode, ...inputProps }: SheetTextFieldProps) {
   const styles = useStyles();
+  const inputRef = useRef<NativeTextInput>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  useAnnouncement(error);
+
   return (
     <View style={styles.field}>
       <AppText variant="detailStrong" color="mutedText">
@@ -32,9 +44,9 @@ export function SheetTextField({ label, hint, error, isCode, ...inputProps }: Sh
       </AppText>
       <TextInput
         {...inputProps}
+        ref={inputRef}
         mode="outlined"
         aria-label={label}
-        autoFocus
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
@@ -46,7 +58,7 @@ export function SheetTextField({ label, hint, error, isCode, ...inputProps }: Sh
         outlineStyle={styles.outline}
       />
       {error !== undefined && (
-        <AppText role="alert" aria-live="assertive" variant="detailStrong" color="danger">
+        <AppText role="alert" variant="detailStrong" color="danger">
           {error}
         </AppText>
       )}
