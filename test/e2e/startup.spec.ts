@@ -11,6 +11,12 @@ test("onboarding covers Wi-Fi, the permission and independence", async ({ app, p
   expect(app.getCalls("gateway.discover")).toEqual([]);
 });
 
+test("scrolling to the last onboarding panel offers Start", async ({ app, page }) => {
+  await app.open({ tvs: [], settings: { onboardingDone: false } });
+  await page.getByText("not affiliated with any TV brand").scrollIntoViewIfNeeded();
+  await expect(page.getByRole("button", { name: "Start" })).toBeVisible();
+});
+
 test("onboarding is shown only on the first launch", async ({ app, page }) => {
   await app.open({ tvs: [], settings: { onboardingDone: false } });
   for (const name of ["Next", "Next", "Start"]) await page.getByRole("button", { name }).click();

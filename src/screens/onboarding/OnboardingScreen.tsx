@@ -1,7 +1,5 @@
-import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "../../components/ActionButton";
@@ -15,6 +13,7 @@ import {
   PermissionIllustration,
   WifiIllustration,
 } from "./Illustrations";
+import { usePager } from "./usePager";
 
 const PANELS = [
   { name: "wifi", Illustration: WifiIllustration },
@@ -30,18 +29,15 @@ export function OnboardingScreen() {
   const { updateSettings } = useSettingsStore();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const pagerRef = useRef<ScrollView>(null);
-  const [panelIndex, setPanelIndex] = useState(0);
 
   const panelWidth = window.width - insets.left - insets.right;
+  const { panelIndex, showPanel, pagerProps } = usePager(panelWidth);
   const illustrationSize = window.height * ILLUSTRATION_HEIGHT_RATIO;
   const isLastPanel = panelIndex === PANELS.length - 1;
 
   function showNextPanel() {
-    if (isLastPanel) return updateSettings({ onboardingDone: true });
-    setPanelIndex(panelIndex + 1);
-    pagerRef.current?.scrollTo({ x: (panelIndex + 1) * panelWidth, animated: !isMotionReduced });
+    if (isLastPanel) updateSettings({ onboardingDone: true });
+    else showPanel(panelIndex + 1);
   }
 
   return (
@@ -49,6 +45,7 @@ export function OnboardingScreen() {
       footer={
         <PageFooter>
           <View
+            accessible
             role="img"
             aria-label={t("onboarding.progress", { step: panelIndex + 1, total: PANELS.length })}
             style={styles.dots}
@@ -65,13 +62,10 @@ export function OnboardingScreen() {
       }
     >
       <ScrollView
-        ref={pagerRef}
+        {...pagerProps}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        onMomentumScrollEnd={({ nativeEvent }) =>
-          setPanelIndex(Math.round(nativeEvent.contentOffset.x / panelWidth))
-        }
         style={{ marginTop: insets.top }}
       >
         {PANELS.map(({ name, Illustration }) => (
