@@ -33,6 +33,14 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
+/** A card that moves like a modal: iOS cannot show the pairing sheet over a real one. */
+const NOW_PLAYING_OPTIONS = {
+  animation: "slide_from_bottom",
+  animationDuration: 250,
+  // The seek bar's thumb starts inside the area of iOS's edge swipe.
+  gestureEnabled: false,
+} as const;
+
 function createNavigationTheme({ dark, palette }: SofabeamTheme): Theme {
   return {
     dark,
@@ -72,11 +80,10 @@ export function AppNavigation({ onReady }: { onReady?(): void }) {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="VideoPicker" component={VideoPickerScreen} />
-            {/* A card that moves like a modal: iOS cannot show the pairing sheet over a real one. */}
             <Stack.Screen
               name="NowPlaying"
               component={NowPlayingScreen}
-              options={{ animation: "slide_from_bottom", animationDuration: 250 }}
+              options={NOW_PLAYING_OPTIONS}
             />
             <Stack.Screen name="PhotoPicker" component={PhotoPickerScreen} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

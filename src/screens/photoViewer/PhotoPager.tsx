@@ -49,9 +49,11 @@ export function PhotoPager({ photos, currentIndex, onSelect }: PhotoListProps) {
     .onUpdate(({ translationX }) => {
       scrollPosition.set(clamp(currentIndex - translationX / width, 0, lastIndex));
     })
-    .onEnd(({ translationX, velocityX }) => {
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
       const pageDelta = -(translationX + velocityX * FLING_PROJECTION_SECONDS) / width;
-      const step = Math.abs(pageDelta) > PAGE_TURN_THRESHOLD ? Math.sign(pageDelta) : 0;
+      // Android's back gesture begins as a swipe and then cancels it.
+      const turnsPage = isCompleted && Math.abs(pageDelta) > PAGE_TURN_THRESHOLD;
+      const step = turnsPage ? Math.sign(pageDelta) : 0;
       const targetIndex = clamp(currentIndex + step, 0, lastIndex);
       scrollPosition.set(withTiming(targetIndex, PAGE_ANIMATION));
       scheduleOnRN(onSelect, targetIndex);

@@ -52,6 +52,8 @@ export function useTouchpadGesture(isEnabled: boolean) {
         .onStart(() => void pressKey(key));
     const taps = Gesture.Exclusive(
       createTap(2, "BACK"),
+      // On iOS, two fingers that land in separate touch events count as two overlapping taps.
+      createTap(1, "BACK").numberOfTaps(2),
       createTap(1, "OK").maxDistance(MAX_TAP_DISTANCE),
     );
     return Gesture.Race(swipe, taps);
