@@ -1,15 +1,20 @@
 import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
-import { AppText } from "../../components/AppText";
 import { Icon, type IconName } from "../../components/Icon";
 import { SkeletonLines } from "../../components/library/Skeleton";
 import { ThumbnailButton } from "../../components/library/ThumbnailButton";
 import { getWatchedPercent } from "../../components/library/WatchedLine";
 import { Tappable } from "../../components/Tappable";
-import { createThemedStyles, radius, type ColorName } from "../../components/theme";
+import {
+  createThemedStyles,
+  radius,
+  textStyles,
+  usePalette,
+  type ColorName,
+} from "../../components/theme";
 import { usePlayingVideoId, useResumePoint } from "../../features/casting/hooks";
 import type { FileInfo } from "../../features/library/fileInfoCache";
 import { useFileInfo } from "../../features/library/hooks";
@@ -43,6 +48,14 @@ function getTileNotice(
   return null;
 }
 
+function NoticeText({ icon, color, text }: TileNotice) {
+  return (
+    <Text style={{ color: usePalette()[color] }}>
+      <Icon name={icon} size={13} color={color} /> {text}
+    </Text>
+  );
+}
+
 interface VideoTileProps {
   video: IndexedVideo;
   isSupported: boolean;
@@ -53,6 +66,7 @@ interface VideoTileProps {
   onShowDetails(video: IndexedVideo): void;
 }
 
+/** Renders on each search key press, so it uses plain Text with static styles instead of AppText. */
 export const VideoTile = memo(function VideoTile({
   video,
   isSupported,
@@ -101,31 +115,23 @@ export const VideoTile = memo(function VideoTile({
           selectionNumber={selectionNumber}
           style={styles.preview}
         />
-        <AppText
-          variant="label"
-          color={isPlaying ? "accent" : "text"}
+        <Text
+          style={isPlaying ? styles.playingTitle : styles.title}
           numberOfLines={1}
           // Camera file names differ only at the end.
           ellipsizeMode="middle"
           maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         >
           {title}
-        </AppText>
-        <AppText
-          variant="detail"
-          color="mutedText"
+        </Text>
+        <Text
+          style={styles.detail}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         >
           {size && `${size} · `}
-          {notice ? (
-            <AppText variant="detail" color={notice.color}>
-              <Icon name={notice.icon} size={13} color={notice.color} /> {notice.text}
-            </AppText>
-          ) : (
-            format
-          )}
-        </AppText>
+          {notice ? <NoticeText {...notice} /> : format}
+        </Text>
       </Tappable>
       {!isSelecting && (
         <ThumbnailButton
@@ -150,5 +156,8 @@ export function VideoTileSkeleton() {
 
 const useStyles = createThemedStyles((palette) => ({
   preview: { aspectRatio: THUMBNAIL_ASPECT_RATIO, marginBottom: CAPTION_MARGIN },
+  title: { ...textStyles.label, color: palette.text },
+  playingTitle: { ...textStyles.label, color: palette.accent },
+  detail: { ...textStyles.detail, color: palette.mutedText },
   skeletonPreview: { marginBottom: 10, borderRadius: radius.lg, backgroundColor: palette.muted },
 }));
