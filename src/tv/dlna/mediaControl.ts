@@ -12,6 +12,8 @@ const TRANSITION_TIMEOUT_MS = 3_000;
 const TRANSITION_POLL_INTERVAL_MS = 100;
 /** Kodi can play a video behind its home menu when the video follows Stop immediately. */
 const STOP_SETTLE_MS = 300;
+/** gmediarender loses a load that arrives while it is still opening a photo. */
+const PHOTO_SETTLE_MS = 400;
 
 /** Loads and plays media on renderers that disagree about the order of AVTransport actions. */
 export function createMediaControl(
@@ -24,6 +26,13 @@ export function createMediaControl(
   let unplayedMedia: TvMedia | null = null;
   let isShowingPhoto = false;
   let stoppedAt = -Infinity;
+  let photoPlayedAt = -Infinity;
+
+  /** Waits at most `settleMs`, even if the phone's clock has been set back. */
+  async function waitForSettling(startedAt: number, settleMs: number) {
+    const remainingMs = Math.min(startedAt + settleMs - Date.now(), settleMs);
+    if (remainingMs > 0) await sleep(remainingMs, signal);
+  }
 
   /** Resolves with false if `isDone` is still false after the transition timeout. */
   async function pollUntil(isDone: () => Promise<boolean>): Promise<boolean> {
@@ -37,13 +46,13 @@ export function createMediaControl(
 
   async function sendStop() {
     await transport.stop();
-    stoppedAt = performance.now();
+    stoppedAt = Date.now();
   }
 
   /** Offers each spelling of the MIME type, then no metadata at all. */
   async function setMedia(media: TvMedia) {
-    const settleMs = stoppedAt + STOP_SETTLE_MS - performance.now();
-    if (settleMs > 0 && media.kind !== "photo") await sleep(settleMs, signal);
+    await waitForSettling(photoPlayedAt, PHOTO_SETTLE_MS);
+    if (media.kind !== "photo") await waitForSettling(stoppedAt, STOP_SETTLE_MS);
 
     for (const mimeType of [media.mimeType, ...getMimeTypeAliases(media.mimeType)]) {
       try {
@@ -110,6 +119,7 @@ export function createMediaControl(
 
     const isFirstPhoto = media.kind === "photo" && !isShowingPhoto;
     isShowingPhoto = media.kind === "photo";
+    if (isShowingPhoto) photoPlayedAt = Date.now();
     // The first Play only opens Kodi's picture viewer, which stays empty until a second one.
     if (isFirstPhoto && (await transport.getStatus()).url !== media.url) {
       await awaitOptionalRequest(transport.play());

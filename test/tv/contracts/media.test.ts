@@ -84,6 +84,7 @@ describe.each<[string, (tv: SimulatedTv) => Promise<unknown>]>([
   test("shows one photo after another", async () => {
     const { playMedia, tv } = await createBed();
     await playMedia("first.jpg", PHOTO_FIELDS);
+    await advanceClock(1_000);
     const { url } = await playMedia("second.jpg", PHOTO_FIELDS);
     const expected = { state: "playing", media: { kind: "photo", url } };
     expect(tv.player.getPlayback()).toMatchObject(expected);
