@@ -83,9 +83,9 @@ export const playback = {
       message: "The TV couldn’t show {{item}}. It may not support the format.",
     },
     noPicture: {
-      title: "Nothing is showing on {{tv}}",
+      title: "{{tv}} isn’t playing this",
       message:
-        "The TV never started {{item}}. It may not support the format, or a VPN on this phone may be in the way.",
+        "The TV didn’t start {{item}}, or the picture froze. It may not support the format, the Wi-Fi may be weak, or a VPN on this phone may be in the way.",
     },
     fileMissing: {
       title: "This file is no longer on your phone",

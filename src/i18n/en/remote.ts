@@ -2,7 +2,7 @@ export const remote = {
   inputMode: "Input",
   buttons: "Buttons",
   touchpad: "Touchpad",
-  touchpadHint: "Swipe to move · Tap for OK · Two fingers for Back",
+  touchpadHint: "Swipe to move · Tap for OK · Two\u00a0fingers\u00a0for\u00a0Back",
   touchpadUnavailable: "The touchpad needs a paired TV",
   numbers: "Numbers",
   volumeCaption: "VOL",

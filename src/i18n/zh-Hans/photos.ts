@@ -14,8 +14,8 @@ export const photos: Translation<"photos"> = {
   },
   viewer: {
     counter: "{{number}} / {{total}}",
-    sending: "正在发送到{{tv}}…",
-    showing: "正在{{tv}}上显示",
+    sending: "正在发送到 {{tv}}…",
+    showing: "正在显示 · {{tv}}",
     thumbnail: "第 {{number}} 张：{{title}}",
     slideshow: "幻灯片",
     interval: "每张照片的显示时间",

@@ -14,9 +14,9 @@ export const playback: Translation<"playback"> = {
   positionValue: "{{position}}，共 {{duration}}",
   status: {
     downloading: "正在从 iCloud 下载…",
-    loading: "正在 {{tv}} 上加载…",
-    playing: "正在 {{tv}} 上播放",
-    paused: "已在 {{tv}} 上暂停",
+    loading: "正在加载 · {{tv}}",
+    playing: "正在播放 · {{tv}}",
+    paused: "已暂停 · {{tv}}",
   },
   formatWarning: "{{tv}} 可能无法播放 {{format}} 视频",
   keepOpen: "电视从本机读取视频，请保持应用打开、屏幕常亮。",
@@ -85,8 +85,9 @@ export const playback: Translation<"playback"> = {
       message: "电视无法显示{{item}}，可能不支持这种格式。",
     },
     noPicture: {
-      title: "{{tv}} 没有画面",
-      message: "电视一直没有开始播放{{item}}。可能不支持这种格式，或被手机上的 VPN 阻挡。",
+      title: "{{tv}} 没有在播放",
+      message:
+        "{{item}}未能开始播放或已卡住。可能是电视不支持这种格式、Wi-Fi 信号较弱，或被手机上的 VPN 阻挡。",
     },
     fileMissing: {
       title: "这个文件已不在手机上",
