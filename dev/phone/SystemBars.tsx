@@ -1,17 +1,16 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { CSSProperties } from "react";
 
-import { darkPalette, fontFamily, lightPalette } from "../../src/components/theme";
+import { fontFamily } from "../../src/components/theme";
 import { useStore } from "../../src/shared/react/useStore";
 import type { WifiMonitor } from "../../src/shared/system";
+import { SYSTEM_BAR_INSETS } from "./systemBarInsets";
 
-export const SYSTEM_BAR_INSETS = { top: 47, bottom: 24, left: 0, right: 0 };
-
-/** The status bar and home indicator. Their colour follows the app's `setSystemTheme`. */
+/** The status bar and home indicator. They invert whatever the app draws below them. */
 export function SystemBars({ wifi }: { wifi: WifiMonitor }) {
   const isWifiOn = useStore(wifi, ({ address }) => address !== null);
   return (
-    <div aria-hidden style={styles.overlay}>
+    <div id="system-bars" aria-hidden style={styles.overlay}>
       <div style={styles.statusBar}>
         <span style={styles.clock}>9:41</span>
         <Ionicons name="cellular" size={15} color="currentColor" />
@@ -28,7 +27,8 @@ const styles = {
     position: "fixed",
     inset: 0,
     pointerEvents: "none",
-    color: `light-dark(${lightPalette.text}, ${darkPalette.text})`,
+    color: "white",
+    mixBlendMode: "difference",
   },
   statusBar: {
     height: SYSTEM_BAR_INSETS.top,

@@ -1,29 +1,36 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { useContext, type PropsWithChildren, type ReactNode } from "react";
-import { ScrollView, View, type ScrollViewProps } from "react-native";
+import { ScrollView, useWindowDimensions, View, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
+import { useIsAnySheetOpen } from "./SheetModal";
 import { createThemedStyles, MAX_CONTENT_WIDTH, space } from "./theme";
-import { ToastOutlet } from "./Toast";
+import { ToastOutlet, type ToastEdge } from "./Toast";
 
 interface PageProps extends PropsWithChildren {
   header?: ReactNode;
   /** Laid out below the content, so it never covers any. */
   footer?: ReactNode;
+  /** The edge of the content at which toasts appear: the one without the main controls. */
+  toastEdge?: ToastEdge;
 }
 
-/** The frame of every screen. Toasts appear at the bottom of the content, above `footer`. */
-export function Page({ header, footer, children }: PageProps) {
+/** The frame of every screen. The focused page shows the toast, so it survives navigation. */
+export function Page({ header, footer, toastEdge = "bottom", children }: PageProps) {
+  const isFocused = useIsFocused();
+  const isSheetOpen = useIsAnySheetOpen();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {header}
+      <DoubleTapGuard isVisible={isFocused}>{header}</DoubleTapGuard>
       <View style={styles.body}>
         {children}
-        <ToastOutlet />
+        {isFocused && !isSheetOpen && <ToastOutlet edge={toastEdge} />}
       </View>
-      {footer}
+      <DoubleTapGuard isVisible={isFocused}>{footer}</DoubleTapGuard>
     </View>
   );
 }
@@ -41,6 +48,11 @@ export function PageScrollView({ contentContainerStyle, ...scrollProps }: Scroll
   );
 }
 
+/** The width that PageScrollView gives its children. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * space.gutter;
+}
+
 /** Holds a screen's main button clear of the home indicator. `raised` gives it the card colour. */
 export function PageFooter({ raised, children }: PropsWithChildren<{ raised?: boolean }>) {
   const styles = useStyles();
@@ -52,6 +64,11 @@ export function PageFooter({ raised, children }: PropsWithChildren<{ raised?: bo
       <View style={[styles.column, styles.footer, { paddingBottom }]}>{children}</View>
     </View>
   );
+}
+
+/** The footer of a stack page that has no other, so that toasts stay clear of the system's bar. */
+export function BottomInset() {
+  return <View style={{ height: useSafeAreaInsets().bottom }} />;
 }
 
 const useStyles = createThemedStyles((palette) => ({

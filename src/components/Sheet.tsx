@@ -1,13 +1,16 @@
 import { useEffect, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { RoundButton } from "./RoundButton";
+import { SheetModal } from "./SheetModal";
 import { createThemedStyles, MAX_CONTENT_WIDTH, radius, space } from "./theme";
+import { ToastOutlet } from "./Toast";
 
 const ENTRY_OFFSET = 48;
 const ENTRY_ANIMATION_MS = 180;
@@ -22,10 +25,7 @@ interface SheetProps extends PropsWithChildren {
   scrollable?: boolean;
 }
 
-/**
- * A bottom sheet that is open for as long as it is mounted. iOS presents one modal at a time, so a
- * task with several steps swaps the content of one sheet instead of mounting a second.
- */
+/** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, message, onClose, scrollable = true, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -38,8 +38,9 @@ export function Sheet({ title, message, onClose, scrollable = true, children }: 
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
     .onEnd(({ translationY }) => {
+      // The panel always returns, because onClose can ask a question instead of unmounting it.
+      offset.set(withTiming(0, { duration: ENTRY_ANIMATION_MS }));
       if (translationY > DISMISS_DRAG_DISTANCE) onClose();
-      else offset.set(withTiming(0, { duration: ENTRY_ANIMATION_MS }));
     });
 
   const content = (
@@ -50,18 +51,14 @@ export function Sheet({ title, message, onClose, scrollable = true, children }: 
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <DoubleTapGuard style={StyleSheet.absoluteFill}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </DoubleTapGuard>
         <KeyboardAvoidingView
           behavior="padding"
+          onAccessibilityEscape={onClose}
           style={[styles.container, { paddingTop: insets.top + space.xl }]}
         >
           <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}>
@@ -92,14 +89,18 @@ export function Sheet({ title, message, onClose, scrollable = true, children }: 
             )}
           </Animated.View>
         </KeyboardAvoidingView>
+        <View style={[styles.toastArea, { top: insets.top }]}>
+          <ToastOutlet edge="top" />
+        </View>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
   backdrop: { flex: 1, backgroundColor: palette.backdrop },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  toastArea: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
   panel: {
     flexShrink: 1,
     width: "100%",

@@ -8,7 +8,7 @@ import { IconTile } from "./IconTile";
 import { space, type ColorName } from "./theme";
 
 interface StatusMessageProps extends PropsWithChildren {
-  icon: IconName;
+  icon?: IconName;
   iconColor?: ColorName;
   title: string;
   message?: string;
@@ -26,9 +26,11 @@ export function StatusMessage({
 }: StatusMessageProps) {
   return (
     <View style={styles.container}>
-      <View style={styles.icon}>
-        <IconTile round icon={icon} size={96} color={iconColor} />
-      </View>
+      {icon && (
+        <View style={styles.icon}>
+          <IconTile round icon={icon} size={96} color={iconColor} />
+        </View>
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="headline" centered>
           {title}

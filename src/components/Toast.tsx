@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { AccessibilityInfo, View } from "react-native";
 
 import { createRequiredContext } from "../shared/react/createRequiredContext";
@@ -26,11 +25,16 @@ export function createToaster() {
     store.setState(null);
   }
 
-  function showToast(message: string, action?: ToastAction) {
+  /** Returns a function that hides this toast, unless another has replaced it. */
+  function showToast(message: string, action?: ToastAction): () => void {
+    const toast = { message, action };
     clearTimeout(timer);
     timer = setTimeout(hideToast, action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
-    store.setState({ message, action });
+    store.setState(toast);
     AccessibilityInfo.announceForAccessibility(message);
+    return () => {
+      if (store.getState() === toast) hideToast();
+    };
   }
 
   return { store, showToast, hideToast };
@@ -39,23 +43,25 @@ export function createToaster() {
 export const [ToasterProvider, useToaster] =
   createRequiredContext<ReturnType<typeof createToaster>>("Toaster");
 
-/** Every page has an outlet, and only the focused one shows the toast, so it survives navigation. */
-export function ToastOutlet() {
-  return useIsFocused() ? (
+export type ToastEdge = "top" | "bottom";
+
+/** Draws the current toast over its parent, along `edge`. */
+export function ToastOutlet({ edge }: { edge: ToastEdge }) {
+  return (
     <DarkThemeScope>
-      <Toast />
+      <Toast edge={edge} />
     </DarkThemeScope>
-  ) : null;
+  );
 }
 
-function Toast() {
+function Toast({ edge }: { edge: ToastEdge }) {
   const styles = useStyles();
   const { store, hideToast } = useToaster();
   const toast = useStore(store);
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { [edge]: space.md }]}>
       <View role="status" style={[styles.toast, !action && styles.ignoresTouches]}>
         <AppText variant="detailStrong" style={styles.message}>
           {message}
@@ -80,7 +86,6 @@ const useStyles = createThemedStyles((palette) => ({
     position: "absolute",
     left: space.gutter,
     right: space.gutter,
-    bottom: space.md,
     alignItems: "center",
     pointerEvents: "box-none",
   },

@@ -98,19 +98,34 @@ test("+30 and −10 move the TV's position", async ({ app }) => {
   await expect.poll(() => getTvPlayback(app)).toMatchObject({ positionMs: 80_000 });
 });
 
-test("a part-watched video resumes, and Start over returns to its beginning", async ({
-  app,
-  page,
-}) => {
+async function resumeFilmAtOneMinute(app: App) {
   await pauseFilmAtOneMinute(app);
   await getButton(app, "Stop").click();
   await tapVideo(app, FILM_TITLE);
-  await expect(page.getByRole("status").getByText("Resumed from 1:00")).toBeVisible();
+  await expect(app.page.getByRole("status").getByText("Resumed from 1:00")).toBeVisible();
+}
 
+test("a part-watched video resumes, and Start over returns to its beginning", async ({ app }) => {
+  await resumeFilmAtOneMinute(app);
   await getButton(app, "Start over").click();
   await expect
     .poll(() => app.getCalls("gateway.seek").map(([, positionMs]) => positionMs))
     .toEqual([60_000, 0]);
+});
+
+test("the resume toast leaves the controls uncovered at 360×640", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await resumeFilmAtOneMinute(app);
+  const toastBox = await page.getByRole("status").boundingBox();
+  const seekBarBox = await getSlider(app, "Position").boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(seekBarBox.y);
+});
+
+test("Start over is withdrawn when its video stops", async ({ app, page }) => {
+  await resumeFilmAtOneMinute(app);
+  await getButton(app, "Stop").click();
+  await expect(page.getByRole("heading", { name: "Videos" })).toBeVisible();
+  expect(await getButton(app, "Start over").count()).toBe(0);
 });
 
 test("an unsupported format is named together with the TV", async ({ app, page }) => {

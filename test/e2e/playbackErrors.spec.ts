@@ -1,3 +1,4 @@
+import { SYSTEM_BAR_INSETS } from "../../dev/phone/systemBarInsets";
 import { expect, test, type App } from "./support/fixture";
 import {
   castFilm,
@@ -7,6 +8,8 @@ import {
   getMiniBar,
   getSlider,
   getTvPlayback,
+  openVideoPicker,
+  tapVideo,
   TV_NAME,
 } from "./support/playback";
 
@@ -89,4 +92,14 @@ test("stopping on the TV closes Now Playing and says so", async ({ app, page }) 
 
   await expect(page.getByText(`Stopped on ${TV_NAME}.`).filter({ visible: true })).toBeVisible();
   await expect(page.getByRole("heading", { name: "Now Playing" })).toBeHidden();
+});
+
+test("with no mini bar, a toast stays above the system's bottom bar", async ({ app, page }) => {
+  await openVideoPicker(app, { view: "phone" });
+  await getButton(app, "Disconnect").click();
+  await tapVideo(app, FILM_TITLE);
+  const bottomGap = await page
+    .getByRole("status")
+    .evaluate((toast) => innerHeight - toast.getBoundingClientRect().bottom);
+  expect(bottomGap).toBeGreaterThan(SYSTEM_BAR_INSETS.bottom);
 });

@@ -6,6 +6,7 @@ import { useCasting } from "../../features/casting/context";
 import { useSession } from "../../features/casting/hooks";
 import { useDeviceManager } from "../../features/devices/context";
 import { useTvConnection } from "../../features/devices/hooks";
+import { BottomInset } from "../Page";
 import { PlayPauseButton } from "../PlayPauseButton";
 import { TextButton } from "../TextButton";
 import { DarkThemeScope, space, usePalette } from "../theme";
@@ -24,7 +25,7 @@ export function MiniBar({ safeArea }: { safeArea?: boolean }) {
 
   // A failed session outlives its connection, and the bar is the way back to Retry.
   const tvName = connection?.name ?? session?.tvName;
-  if (tvName === undefined) return null;
+  if (tvName === undefined) return safeArea ? <BottomInset /> : null;
   const hasVideo = session?.kind === "video" && session.status !== "error";
 
   return (

@@ -109,6 +109,7 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: "center",
     gap: 10,
     paddingLeft: space.lg,
+    paddingRight: space.xs,
   },
   picture: { width: 44, height: 44, borderRadius: radius.sm },
   iconTile: { alignItems: "center", justifyContent: "center", backgroundColor: palette.line },

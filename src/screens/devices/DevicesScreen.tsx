@@ -10,10 +10,9 @@ import { RoundButton } from "../../components/RoundButton";
 import { GroupCaption } from "../../components/RowGroup";
 import { StatusMessage } from "../../components/StatusMessage";
 import { MAX_CONTENT_WIDTH, space, usePalette } from "../../components/theme";
-import { useDeviceManager } from "../../features/devices/context";
 import { useTvSections } from "../../features/devices/hooks";
 import type { Tv } from "../../features/devices/types";
-import { useStore } from "../../shared/react/useStore";
+import { useIsShortWindow } from "../../shared/react/useIsShortWindow";
 import { DiscoveryChecklist } from "./DiscoveryChecklist";
 import { NetworkStatus } from "./NetworkStatus";
 import { TvListSkeleton } from "./TvListSkeleton";
@@ -44,7 +43,7 @@ export function DevicesScreen() {
   const { networkAccess, isSearching, rescan } = useDeviceScan();
   const connectTv = useConnectTv();
   const now = useCurrentTime();
-  const isPairing = useStore(useDeviceManager().pairing.step, (step) => step !== null);
+  const isShortWindow = useIsShortWindow();
   const [optionsTv, setOptionsTv] = useState<Tv | null>(null);
 
   const hasOnlineTv = sections.some((section) => section.data.some((tv) => tv.isOnline));
@@ -63,7 +62,7 @@ export function DevicesScreen() {
     }
     return (
       <StatusMessage
-        icon="tv-outline"
+        icon={isShortWindow ? undefined : "tv-outline"}
         title={t("devices.empty.title")}
         action={{ label: t("devices.rescan"), onPress: rescan }}
       >
@@ -119,9 +118,7 @@ export function DevicesScreen() {
         ListFooterComponentStyle={styles.footer}
         ListFooterComponent={renderFooter()}
       />
-      {optionsTv && !isPairing && (
-        <TvOptionsSheet tv={optionsTv} onClose={() => setOptionsTv(null)} />
-      )}
+      {optionsTv && <TvOptionsSheet tv={optionsTv} onClose={() => setOptionsTv(null)} />}
     </Page>
   );
 }

@@ -60,7 +60,7 @@ export function NowPlayingScreen() {
   );
 
   return (
-    <Page header={header} footer={footer}>
+    <Page header={header} footer={footer} toastEdge="top">
       <PageScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <Artwork video={getCurrentVideo(session)} />
         <VideoHeading session={session} />
@@ -88,5 +88,5 @@ export function NowPlayingScreen() {
 const styles = StyleSheet.create({
   headerButton: { marginHorizontal: space.sm },
   content: { paddingTop: space.md, paddingBottom: 0, gap: space.md },
-  controls: { flexGrow: 1, justifyContent: "flex-end", gap: space.sm },
+  controls: { marginTop: "auto", gap: space.sm },
 });

@@ -95,7 +95,7 @@ const useStyles = createThemedStyles((palette) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    paddingLeft: space.sm,
+    paddingHorizontal: space.sm,
   },
   thumbnail: { width: 76, height: 48, borderRadius: radius.sm },
   narrowThumbnail: { width: 48 },

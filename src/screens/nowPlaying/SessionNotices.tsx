@@ -12,18 +12,23 @@ export function SessionNotices() {
   const { engine, videos } = useCasting();
 
   useEffect(() => {
-    function restartVideo(videoId: string) {
-      // The toast can outlast the video that it is about.
-      const session = engine.session.getState();
-      if (session?.items[session.currentIndex]?.id === videoId) videos.seekTo(0);
+    /** "Start over" applies to one video, so the toast is hidden when that video ends. */
+    function showResumeToast(videoId: string, positionMs: number) {
+      const hideToast = showToast(
+        t("playback.notices.resumed", { position: formatClockTime(positionMs) }),
+        { label: t("playback.notices.startOver"), onPress: () => videos.seekTo(0) },
+      );
+      const unsubscribe = engine.session.subscribe((session) => {
+        const isSameVideo = session?.items[session.currentIndex]?.id === videoId;
+        if (isSameVideo && session.status !== "error") return;
+        hideToast();
+        unsubscribe();
+      });
     }
 
     return videos.notices.subscribe((notice) => {
-      if (notice.type !== "resumed") return showToast(t(`playback.notices.${notice.type}`));
-      showToast(t("playback.notices.resumed", { position: formatClockTime(notice.positionMs) }), {
-        label: t("playback.notices.startOver"),
-        onPress: () => restartVideo(notice.videoId),
-      });
+      if (notice.type === "resumed") showResumeToast(notice.videoId, notice.positionMs);
+      else showToast(t(`playback.notices.${notice.type}`));
     });
   }, [engine, videos, showToast, t]);
 

@@ -12,6 +12,7 @@ import { useTvConnection } from "../../features/devices/hooks";
 import { getMediaLinks, selectMediaRoute } from "../../features/devices/mediaRoute";
 import { getVideoFormatName, getVideoMimeType } from "../../features/library/mediaFormat";
 import { useSystem } from "../../shared/react/systemContext";
+import { useIsShortWindow } from "../../shared/react/useIsShortWindow";
 
 /** Judges by the session's own link, since a session does not change protocol. */
 function FormatWarning({ session }: { session: SessionSummary }) {
@@ -37,11 +38,12 @@ function FormatWarning({ session }: { session: SessionSummary }) {
 export function VideoHeading({ session }: { session: SessionSummary }) {
   const { t } = useTranslation();
   const { os } = useSystem().appInfo;
+  const titleLineCount = useIsShortWindow() ? 1 : 2;
   const state = session.loadStage ?? (session.status === "paused" ? "paused" : "playing");
   const hasFailed = session.status === "error";
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="headline" centered numberOfLines={2}>
+      <AppText role="heading" variant="headline" centered numberOfLines={titleLineCount}>
         {getCurrentTitle(session)}
       </AppText>
       {!hasFailed && (

@@ -54,7 +54,7 @@ function PhotoViewer({ session }: { session: SessionSummary }) {
   );
 
   return (
-    <Page header={header} footer={footer}>
+    <Page header={header} footer={footer} toastEdge="top">
       <View style={styles.content}>
         {status !== "error" && (
           <View style={styles.status}>

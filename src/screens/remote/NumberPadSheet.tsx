@@ -5,7 +5,6 @@ import { AppText } from "../../components/AppText";
 import { Sheet } from "../../components/Sheet";
 import { Tappable } from "../../components/Tappable";
 import { createThemedStyles, radius, space } from "../../components/theme";
-import { ToastOutlet } from "../../components/Toast";
 import { useKeyButtonProps } from "./useKeyButtonProps";
 
 const DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 0] as const;
@@ -20,8 +19,6 @@ export function NumberPadSheet({ onClose }: { onClose(): void }) {
           <DigitKey key={digit} digit={digit} />
         ))}
       </View>
-      {/* The sheet covers the page's own outlet, and a failed key must still be reported. */}
-      <ToastOutlet />
     </Sheet>
   );
 }

@@ -24,12 +24,17 @@ export function RemoteScreen() {
   const { t } = useTranslation();
   const mode = getRemoteMode(useTvConnection());
   const [inputMode, setInputMode] = useState<(typeof INPUT_MODES)[number]>("buttons");
+  // A scroll view claims a vertical swipe sooner than the touchpad does.
+  const isTouchpadActive = inputMode === "touchpad" && mode === "full";
   const powerButton = mode !== "none" && (
     <KeyButton remoteKey="POWER" iconSize={22} color="danger" fill="dangerFill" />
   );
   return (
-    <Page header={<PageHeader title={t("common.tabs.Remote")} right={powerButton} />}>
-      <PageScrollView alwaysBounceVertical={false}>
+    <Page
+      toastEdge="top"
+      header={<PageHeader title={t("common.tabs.Remote")} right={powerButton} />}
+    >
+      <PageScrollView alwaysBounceVertical={false} scrollEnabled={!isTouchpadActive}>
         {mode === "none" ? (
           <NoTvMessage />
         ) : (

@@ -1,10 +1,9 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "../../components/AppText";
-import { Page, PageScrollView } from "../../components/Page";
+import { BottomInset, Page, PageScrollView } from "../../components/Page";
 import { BackButton, PageHeader } from "../../components/PageHeader";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
@@ -33,10 +32,12 @@ const SECTIONS = [
 export function AboutScreen() {
   const { t } = useTranslation();
   const { appInfo } = useSystem();
-  const insets = useSafeAreaInsets();
   return (
-    <Page header={<PageHeader title={t("settings.about.title")} left={<BackButton />} />}>
-      <PageScrollView contentContainerStyle={{ paddingBottom: insets.bottom + space.lg }}>
+    <Page
+      header={<PageHeader title={t("settings.about.title")} left={<BackButton />} />}
+      footer={<BottomInset />}
+    >
+      <PageScrollView>
         <View style={styles.identity}>
           <Image
             source={require("../../../assets/icon.png")}

@@ -11,6 +11,8 @@ export type App = AppDriver & {
 
 async function findAccessibilityProblems(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The simulated status bar is not part of the app, and axe misreads its blended colour.
+    .exclude("#system-bars")
     .options({ resultTypes: ["violations"] })
     .analyze();
   return violations
