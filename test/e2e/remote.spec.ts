@@ -51,11 +51,18 @@ test("each button sends its key", async ({ app }) => {
   await expect.poll(() => app.getTvKeys(TV)).toEqual(Object.values(keysByLabel));
 });
 
-test("fits without scrolling at 390×844", async ({ app }) => {
-  await openRemote(app);
-  await expect(getKey(app, "Up")).toBeInViewport({ ratio: 1 });
-  await expect(getKey(app, "Volume −")).toBeInViewport({ ratio: 1 });
-});
+for (const [width, height] of [
+  [390, 844],
+  [360, 640],
+] as const) {
+  test(`fits without scrolling at ${width}×${height}`, async ({ app, page }) => {
+    await page.setViewportSize({ width, height });
+    await openRemote(app);
+    for (const label of ["Up", "Volume −", "Numbers", "Play/Pause"]) {
+      await expect(getKey(app, label)).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
 
 test("the number pad sends digits", async ({ app }) => {
   await openRemote(app);
@@ -110,6 +117,16 @@ test("a failed key shows a toast and is not sent later", async ({ app, page }) =
   await app.simulation.setTvReachable(TV, true);
   await getKey(app, "OK").click();
   await expect.poll(() => app.getTvKeys(TV)).toEqual(["OK"]);
+});
+
+test("a failed digit shows its toast above the number pad", async ({ app, page }) => {
+  await openRemote(app);
+  await getKey(app, "Numbers").click();
+  await app.simulation.setTvReachable(TV, false);
+  await getKey(app, "0").click();
+  const toastBox = await page.getByRole("dialog").getByRole("status").boundingBox();
+  const keyBox = await getKey(app, "1").boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThan(keyBox.y);
 });
 
 test("a plain renderer gets volume, and a reason for the disabled keys", async ({ app, page }) => {

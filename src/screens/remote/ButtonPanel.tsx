@@ -1,91 +1,90 @@
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { RoundButton } from "../../components/RoundButton";
-import { createThemedStyles, radius, space } from "../../components/theme";
+import { space } from "../../components/theme";
 import { useIsKeyAvailable } from "../../features/remote/hooks";
+import { useIsShortWindow } from "../../shared/react/useIsShortWindow";
 import { CaptionedKey, KEY_SIZE, KeyColumn, KeyRow } from "./CaptionedKeys";
 import { DirectionPad } from "./DirectionPad";
-import { KeyButton } from "./KeyButton";
 import { NumberPadSheet } from "./NumberPadSheet";
+import { Rocker } from "./Rocker";
+
+const COMPACT_KEY_SIZE = 48;
 
 export function ButtonPanel() {
-  const { t } = useTranslation();
-  const hasNumberKeys = useIsKeyAvailable("NUM_0");
-  const [isNumberPadOpen, setNumberPadOpen] = useState(false);
+  return useIsShortWindow() ? <CompactLayout /> : <FullLayout />;
+}
+
+function FullLayout() {
   return (
     <>
       <DirectionPad />
+      <MenuKeys />
       <KeyRow>
-        <CaptionedKey remoteKey="BACK" />
-        <CaptionedKey remoteKey="HOME" />
-        <CaptionedKey remoteKey="MENU" />
-        <CaptionedKey remoteKey="PLAY_PAUSE" />
-      </KeyRow>
-      <KeyRow>
-        <Rocker
-          caption={t("remote.volumeCaption")}
-          upButton={<KeyButton remoteKey="VOL_UP" icon="add" size={KEY_SIZE} />}
-          downButton={<KeyButton remoteKey="VOL_DOWN" icon="remove" size={KEY_SIZE} />}
-        />
+        <Rocker name="volume" keySize={KEY_SIZE} style={styles.fullRocker} />
         <CaptionedKey remoteKey="MUTE" />
-        <KeyColumn caption={t("remote.numbers")}>
-          <RoundButton
-            icon="keypad-outline"
-            label={t("remote.numbers")}
-            size={KEY_SIZE}
-            fill="muted"
-            disabled={!hasNumberKeys}
-            onPress={() => setNumberPadOpen(true)}
-          />
-        </KeyColumn>
-        <Rocker
-          caption={t("remote.channelCaption")}
-          upButton={<KeyButton remoteKey="CH_UP" size={KEY_SIZE} />}
-          downButton={<KeyButton remoteKey="CH_DOWN" size={KEY_SIZE} />}
-        />
+        <NumbersKey size={KEY_SIZE} />
+        <Rocker name="channel" keySize={KEY_SIZE} style={styles.fullRocker} />
       </KeyRow>
-      {isNumberPadOpen && hasNumberKeys && (
-        <NumberPadSheet onClose={() => setNumberPadOpen(false)} />
-      )}
     </>
   );
 }
 
-interface RockerProps {
-  caption: string;
-  upButton: ReactNode;
-  downButton: ReactNode;
+/** Puts the rockers beside the direction pad. */
+function CompactLayout() {
+  return (
+    <>
+      <View style={styles.compactRow}>
+        <View style={styles.sideColumn}>
+          <Rocker name="volume" keySize={COMPACT_KEY_SIZE} />
+          <CaptionedKey remoteKey="MUTE" size={COMPACT_KEY_SIZE} />
+        </View>
+        <DirectionPad />
+        <View style={styles.sideColumn}>
+          <Rocker name="channel" keySize={COMPACT_KEY_SIZE} />
+          <NumbersKey size={COMPACT_KEY_SIZE} />
+        </View>
+      </View>
+      <MenuKeys />
+    </>
+  );
 }
 
-function Rocker({ caption, upButton, downButton }: RockerProps) {
-  const styles = useStyles();
+function MenuKeys() {
   return (
-    <KeyColumn>
-      <View style={styles.rocker}>
-        {upButton}
-        <AppText
-          aria-hidden
-          variant="badge"
-          color="mutedText"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {caption}
-        </AppText>
-        {downButton}
-      </View>
+    <KeyRow>
+      <CaptionedKey remoteKey="BACK" />
+      <CaptionedKey remoteKey="HOME" />
+      <CaptionedKey remoteKey="MENU" />
+      <CaptionedKey remoteKey="PLAY_PAUSE" />
+    </KeyRow>
+  );
+}
+
+function NumbersKey({ size }: { size: number }) {
+  const { t } = useTranslation();
+  const hasNumberKeys = useIsKeyAvailable("NUM_0");
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (isSheetOpen && !hasNumberKeys) setIsSheetOpen(false);
+  return (
+    <KeyColumn caption={t("remote.numbers")}>
+      <RoundButton
+        icon="keypad-outline"
+        label={t("remote.numbers")}
+        size={size}
+        fill="muted"
+        disabled={!hasNumberKeys}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <NumberPadSheet onClose={() => setIsSheetOpen(false)} />}
     </KeyColumn>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  rocker: {
-    alignItems: "center",
-    gap: 6,
-    padding: space.xs,
-    borderRadius: radius.pill,
-    backgroundColor: palette.muted,
-  },
-}));
+const styles = StyleSheet.create({
+  fullRocker: { gap: 6, padding: space.xs },
+  compactRow: { flexGrow: 1, flexDirection: "row", gap: space.sm },
+  sideColumn: { minWidth: KEY_SIZE, alignItems: "center", justifyContent: "center", gap: space.sm },
+});

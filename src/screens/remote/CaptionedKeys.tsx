@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import { Children, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,38 +10,49 @@ export const KEY_SIZE = 56;
 
 /** A row of four equal columns. */
 export function KeyRow({ children }: PropsWithChildren) {
-  return <View style={styles.row}>{children}</View>;
-}
-
-export function KeyColumn({ caption, children }: PropsWithChildren<{ caption?: string }>) {
   return (
-    <View style={styles.column}>
-      {children}
-      {caption !== undefined && (
-        <AppText
-          aria-hidden
-          variant="caption"
-          color="mutedText"
-          centered
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {caption}
-        </AppText>
-      )}
+    <View style={styles.row}>
+      {Children.map(children, (child) => (
+        <View style={styles.cell}>{child}</View>
+      ))}
     </View>
   );
 }
 
-export function CaptionedKey({ remoteKey }: { remoteKey: IconKey }) {
+export function KeyColumn({ caption, children }: PropsWithChildren<{ caption: string }>) {
+  return (
+    <View style={styles.column}>
+      {children}
+      <AppText
+        aria-hidden
+        variant="caption"
+        color="mutedText"
+        centered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+export function CaptionedKey({
+  remoteKey,
+  size = KEY_SIZE,
+}: {
+  remoteKey: IconKey;
+  size?: number;
+}) {
   const { t } = useTranslation();
   return (
     <KeyColumn caption={t(`remote.keys.${remoteKey}`)}>
-      <KeyButton remoteKey={remoteKey} size={KEY_SIZE} fill="muted" />
+      <KeyButton remoteKey={remoteKey} size={size} fill="muted" />
     </KeyColumn>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  column: { flex: 1, alignItems: "center", gap: space.xs },
+  cell: { flex: 1, alignItems: "center" },
+  column: { alignItems: "center", gap: space.xs },
 });

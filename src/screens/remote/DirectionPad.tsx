@@ -9,10 +9,10 @@ import { KeyButton } from "./KeyButton";
 import { useKeyButtonProps } from "./useKeyButtonProps";
 
 const MIN_DIAMETER = 168;
-const MAX_DIAMETER = 300;
+const MAX_DIAMETER = 380;
 const OK_DIAMETER_RATIO = 0.36;
 
-/** Takes the height that the other keys leave, so the remote fits without scrolling if it can. */
+/** Takes the space that the other keys leave, so the remote fits without scrolling if it can. */
 export function DirectionPad() {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -23,7 +23,9 @@ export function DirectionPad() {
   return (
     <View
       style={styles.container}
-      onLayout={({ nativeEvent }) => setDiameter(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setDiameter(Math.min(layout.width, layout.height, MAX_DIAMETER))
+      }
     >
       {diameter > 0 && (
         <View style={[styles.pad, { width: diameter, height: diameter }]}>
@@ -59,8 +61,8 @@ const useStyles = createThemedStyles((palette) => ({
   container: {
     flexGrow: 1,
     minHeight: MIN_DIAMETER,
-    maxHeight: MAX_DIAMETER,
     alignItems: "center",
+    justifyContent: "center",
   },
   pad: {
     position: "absolute",
