@@ -24,6 +24,8 @@ const useStyles = createThemedStyles((palette) => ({
     height: 50,
     alignItems: "center",
     justifyContent: "center",
-    backgroundColor: palette.muted,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.page,
   },
 }));

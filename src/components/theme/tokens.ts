@@ -14,6 +14,8 @@ export const lightPalette = {
   miniBar: "#201a15",
   /** The frame of an illustrated TV or phone. */
   bezel: "#201913",
+  /** The unlit part of an illustrated screen. */
+  blankScreen: "#0c0a08",
   backdrop: "rgba(21, 18, 15, 0.5)",
   shadow: "rgba(32, 25, 19, 0.12)",
   /** Badges and text drawn over a picture. */
@@ -39,7 +41,7 @@ export const darkPalette: Palette = {
   danger: "#ffb4ab",
   dangerFill: "#3a2422",
   miniBar: "#302922",
-  bezel: "#44392f",
+  bezel: "#5e5044",
   backdrop: "rgba(0, 0, 0, 0.65)",
   shadow: "rgba(0, 0, 0, 0.4)",
 };

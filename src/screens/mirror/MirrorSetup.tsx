@@ -38,7 +38,7 @@ export function MirrorSetup({ mirror, tvName, quality, onSelectQuality }: Mirror
       }
     >
       <MirrorIllustration content="phoneScreen" />
-      <AppText role="heading" variant="headline" centered>
+      <AppText role="heading" variant="headline" centered numberOfLines={3}>
         {t("mirror.setupHeadline", { tvName })}
       </AppText>
       <View style={styles.quality}>
