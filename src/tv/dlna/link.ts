@@ -9,6 +9,9 @@ import { getMediaSupport } from "./sinkList";
 import { callSoapAction, type CallAction, type SoapTarget } from "./soap";
 import { createVolumeControl } from "./volumeControl";
 
+/** After a longer gap between requests, the UDN is checked again. */
+const MAX_IDLE_MS = 30_000;
+
 /** Checks the UDN, so that another TV that has taken the address of `device` gets no command. */
 async function fetchVerifiedRenderer(
   target: SoapTarget,
@@ -32,9 +35,12 @@ export async function openRendererLink(
   const target = { network, host, signal };
   let renderer = await fetchVerifiedRenderer(target, device);
   let isIdentityVerified = true;
+  let lastRequestAt = Date.now();
 
   function createServiceCaller(serviceName: "avTransport" | "renderingControl"): CallAction {
     return async (action, args) => {
+      if (Date.now() - lastRequestAt > MAX_IDLE_MS) isIdentityVerified = false;
+      lastRequestAt = Date.now();
       if (!isIdentityVerified) {
         renderer = await fetchVerifiedRenderer(target, device);
         isIdentityVerified = true;

@@ -129,6 +129,18 @@ describe("the end of a video", () => {
 });
 
 describe("the start of a video", () => {
+  it("needs no Retry on a TV that restarted on another port while the app was idle", async () => {
+    const { tv, renderer, getSession, advanceUntil, castQueue } = await startConnectedApp();
+    const idleEndTime = Date.now() + 20_000;
+    await advanceUntil(() => Date.now() >= idleEndTime);
+    await renderer.close();
+    await startDlnaRenderer(tv, { port: 50_000 });
+
+    await castQueue();
+    await advanceUntil(() => getSession()?.status !== "starting");
+    expect(getSession()?.status).toBe("playing");
+  });
+
   it("fails when the TV says PLAYING but stays at 0:00", async () => {
     const { getSession, advanceUntil, castQueue } = await startConnectedApp({
       isStuckAtStart: true,

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 
+import { installFakeClock, suspendApp } from "../socket/support/time";
 import { connectRenderer } from "./rendererFixture";
 
 describe("descriptions", () => {
@@ -53,6 +54,17 @@ describe("identity", () => {
     tv.setPower(false);
     await expect(gateway.position(key)).rejects.toMatchObject({ code: "unreachable" });
     const otherTv = await addRenderer({}, { name: "Neighbour", address: device.host });
+
+    await expect(gateway.stop(key)).rejects.toMatchObject({ code: "unreachable" });
+    expect(otherTv.renderer.requests).toEqual([]);
+  });
+
+  it("sends nothing to another TV that took the address while the link was idle", async () => {
+    const { gateway, device, key, tv, addRenderer } = await connectRenderer();
+    tv.setPower(false);
+    const otherTv = await addRenderer({}, { name: "Neighbour", address: device.host });
+    installFakeClock();
+    suspendApp(60_000);
 
     await expect(gateway.stop(key)).rejects.toMatchObject({ code: "unreachable" });
     expect(otherTv.renderer.requests).toEqual([]);
