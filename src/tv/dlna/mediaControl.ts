@@ -119,11 +119,12 @@ export function createMediaControl(
 
     const isFirstPhoto = media.kind === "photo" && !isShowingPhoto;
     isShowingPhoto = media.kind === "photo";
-    if (isShowingPhoto) photoPlayedAt = Date.now();
     // The first Play only opens Kodi's picture viewer, which stays empty until a second one.
+    // The URI is set again, because gmediarender clears it once the photo is on screen.
     if (isFirstPhoto && (await transport.getStatus()).url !== media.url) {
-      await awaitOptionalRequest(transport.play());
+      await awaitOptionalRequest(setMedia(media).then(transport.play));
     }
+    if (isShowingPhoto) photoPlayedAt = Date.now();
   }
 
   async function play() {
