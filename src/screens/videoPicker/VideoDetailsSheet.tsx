@@ -13,6 +13,7 @@ import { getMediaTitle, getVideoFormatName } from "../../features/library/mediaF
 import type { MediaAsset } from "../../features/library/types";
 import { formatByteSize, formatClockTime } from "../../i18n/formatters";
 import { useFormatters } from "../../i18n/useFormatters";
+import { useIsShortWindow } from "../../shared/react/useIsShortWindow";
 import { VideoPreview } from "./VideoPreview";
 
 interface VideoDetailsSheetProps {
@@ -36,6 +37,7 @@ export function VideoDetailsSheet({
   const fileStatus = useFileInfo(video)?.status;
   const resumePoint = useResumePoint(video.id);
   const isPlaying = usePlayingVideoId() === video.id;
+  const hasRoomForPreview = !useIsShortWindow();
 
   function getPlayLabel() {
     if (isPlaying) return t("library.details.play");
@@ -52,12 +54,14 @@ export function VideoDetailsSheet({
 
   return (
     <Sheet title={getMediaTitle(video.fileName)} onClose={onClose}>
-      <VideoPreview
-        video={video}
-        isPlaying={isPlaying}
-        resumePoint={resumePoint}
-        style={styles.preview}
-      />
+      {hasRoomForPreview && (
+        <VideoPreview
+          video={video}
+          isPlaying={isPlaying}
+          resumePoint={resumePoint}
+          style={styles.preview}
+        />
+      )}
       <VideoProperties video={video} />
       {fileStatus === "missing" ? (
         <NoticeBanner

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-const MIN_REGULAR_HEIGHT = 720;
+const MIN_REGULAR_HEIGHT = 696;
 
 /** Whether the safe area is so low that a screen needs its compact layout to avoid scrolling. */
 export function useIsShortWindow(): boolean {
