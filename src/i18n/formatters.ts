@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import { enUS } from "date-fns/locale/en-US";
+import { enGB } from "date-fns/locale/en-GB";
 import { zhCN } from "date-fns/locale/zh-CN";
 import { millisecondsToHours } from "date-fns/millisecondsToHours";
 import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
@@ -13,7 +13,7 @@ const MINUTE_MS = 60_000;
 const BYTE_UNITS = ["B", "KB", "MB", "GB", "TB"];
 
 const DATE_FORMATS = {
-  en: { locale: enUS, monthPattern: "LLLL y", dayPattern: "PP" },
+  en: { locale: enGB, monthPattern: "LLLL y", dayPattern: "PP" },
   "zh-Hans": { locale: zhCN, monthPattern: "y年M月", dayPattern: "PPP" },
 } satisfies Record<Language, object>;
 
