@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type TextProps } from "react-native";
-import { Text } from "react-native-paper";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { textStyles, usePalette, type ColorName, type TextVariant } from "./theme";
+import { createThemedStyles, textStyles, type ColorName, type TextVariant } from "./theme";
 
 /** The 200% that WCAG asks for. iOS offers about 350%, at which headings break inside words. */
 const MAX_FONT_SCALE = 2;
@@ -18,6 +17,7 @@ interface AppTextProps extends TextProps {
   tabular?: boolean;
 }
 
+/** Uses static styles and plain Text, because Paper's Text flattens its styles on every render. */
 export function AppText({
   variant = "body",
   color = "text",
@@ -26,14 +26,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
-        textStyles[variant],
-        { color: palette[color] },
+        styles[variant],
+        colorStyles[color],
         centered && styles.centered,
         tabular && styles.tabular,
         style,
@@ -42,7 +42,12 @@ export function AppText({
   );
 }
 
+const useColorStyles = createThemedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+);
+
 const styles = StyleSheet.create({
+  ...textStyles,
   centered: { textAlign: "center" },
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -20,7 +20,6 @@ interface PageProps extends PropsWithChildren {
 /** The frame of every screen. The focused page shows the toast, so it survives navigation. */
 export function Page({ header, footer, toastEdge = "bottom", children }: PageProps) {
   const isFocused = useIsFocused();
-  const isSheetOpen = useIsAnySheetOpen();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -28,11 +27,16 @@ export function Page({ header, footer, toastEdge = "bottom", children }: PagePro
       <DoubleTapGuard isVisible={isFocused}>{header}</DoubleTapGuard>
       <View style={styles.body}>
         {children}
-        {isFocused && !isSheetOpen && <ToastOutlet edge={toastEdge} />}
+        {isFocused && <PageToastOutlet edge={toastEdge} />}
       </View>
       <DoubleTapGuard isVisible={isFocused}>{footer}</DoubleTapGuard>
     </View>
   );
+}
+
+/** An open sheet shows the toast itself. */
+function PageToastOutlet({ edge }: { edge: ToastEdge }) {
+  return useIsAnySheetOpen() ? null : <ToastOutlet edge={edge} />;
 }
 
 /** A scrolling column with the gutter, centred on wide screens. */

@@ -28,10 +28,13 @@ const TABS = {
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** A constant element, so that a tab switch does not re-render it. */
+const MINI_BAR = <MiniBar />;
+
 function renderTabBar(props: BottomTabBarProps) {
   return (
     <>
-      <MiniBar />
+      {MINI_BAR}
       <BottomTabBar {...props} />
     </>
   );

@@ -2,7 +2,7 @@ import { createStore, type ReadableStore } from "../../shared/store";
 import { readAssetPages, type ListPage } from "./assetPages";
 import type { MediaAsset } from "./types";
 
-export interface AssetIndexState<Asset> {
+interface AssetIndexState<Asset> {
   /** While "loading", `assets` holds the pages read so far. */
   status: "loading" | "complete" | "failed";
   /** Newest first. */

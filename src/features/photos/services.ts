@@ -1,6 +1,6 @@
 import type { MediaAsset } from "../library/types";
 
-export interface PhotoConversion {
+interface PhotoConversion {
   asset: MediaAsset;
   /** Absolute path inside the output directory. The file appears there complete or not at all. */
   outputPath: string;

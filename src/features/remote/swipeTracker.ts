@@ -9,7 +9,7 @@ const MIN_REPEAT_DISTANCE = 4;
 
 export type ArrowKey = "UP" | "DOWN" | "LEFT" | "RIGHT";
 
-export function getSwipeThreshold(sensitivity: number): number {
+function getSwipeThreshold(sensitivity: number): number {
   return BASE_THRESHOLD / sensitivity;
 }
 

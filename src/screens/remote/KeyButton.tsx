@@ -7,7 +7,7 @@ import { useKeyButtonProps, type NamedKey } from "./useKeyButtonProps";
 
 export type IconKey = Exclude<NamedKey, "OK">;
 
-export const KEY_ICONS: Record<IconKey, IconName> = {
+const KEY_ICONS: Record<IconKey, IconName> = {
   POWER: "power",
   VOL_UP: "volume-high-outline",
   VOL_DOWN: "volume-low-outline",

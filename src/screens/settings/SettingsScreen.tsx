@@ -9,7 +9,7 @@ import { SwitchRow } from "../../components/SwitchRow";
 import { useCasting } from "../../features/casting/context";
 import { useDeviceManager } from "../../features/devices/context";
 import { useMirror } from "../../features/mirror/context";
-import { useSettingsStore } from "../../features/settings/context";
+import { useSetting, useSettingsStore } from "../../features/settings/context";
 import {
   LANGUAGE_SETTINGS,
   MIRROR_QUALITIES,
@@ -17,7 +17,6 @@ import {
   TOUCHPAD_SENSITIVITIES,
 } from "../../features/settings/types";
 import { useSystem } from "../../shared/react/systemContext";
-import { useStore } from "../../shared/react/useStore";
 import { ClearDataRow, DisclosureRow, PickerRow, SegmentedRow } from "./SettingRows";
 
 export function SettingsScreen() {
@@ -27,9 +26,16 @@ export function SettingsScreen() {
   const deviceManager = useDeviceManager();
   const { history } = useCasting();
   const canMirror = useMirror() !== null;
-  const settingsStore = useSettingsStore();
-  const settings = useStore(settingsStore);
-  const { updateSettings } = settingsStore;
+  const { updateSettings } = useSettingsStore();
+  // Selected one by one, because the last tab is a setting too and changes on every tab switch.
+  const settings = {
+    autoReconnect: useSetting("autoReconnect"),
+    mirrorQuality: useSetting("mirrorQuality"),
+    haptics: useSetting("haptics"),
+    touchpadSensitivity: useSetting("touchpadSensitivity"),
+    theme: useSetting("theme"),
+    language: useSetting("language"),
+  };
 
   return (
     <Page

@@ -1,13 +1,13 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import { AppText, COMPACT_FONT_SCALE } from "../../components/AppText";
 import { Icon } from "../../components/Icon";
 import { MediaThumbnail } from "../../components/library/MediaThumbnail";
 import { SelectionMark } from "../../components/library/SelectionMark";
 import { WatchedLine } from "../../components/library/WatchedLine";
-import { createThemedStyles, radius, space, textStyles } from "../../components/theme";
+import { createThemedStyles, radius, space } from "../../components/theme";
 import type { ResumePoint } from "../../features/casting/types";
 import type { MediaAsset } from "../../features/library/types";
 import { formatClockTime } from "../../i18n/formatters";
@@ -34,12 +34,15 @@ export const VideoPreview = memo(function VideoPreview({
     <MediaThumbnail asset={video} style={[styles.thumbnail, style]}>
       {isPlaying && <PlayingBadge />}
       {video.durationMs ? (
-        <Text
+        <AppText
+          variant="badge"
+          color="onImage"
+          tabular
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={[styles.badge, styles.durationBadge]}
         >
           {formatClockTime(video.durationMs)}
-        </Text>
+        </AppText>
       ) : null}
       {resumePoint && !isPlaying && <WatchedLine resumePoint={resumePoint} />}
       {selectionNumber !== undefined && (
@@ -72,13 +75,7 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radius.sm,
     overflow: "hidden",
   },
-  durationBadge: {
-    ...textStyles.badge,
-    bottom: 10,
-    fontVariant: ["tabular-nums"],
-    color: palette.onImage,
-    backgroundColor: palette.imageScrim,
-  },
+  durationBadge: { bottom: 10, backgroundColor: palette.imageScrim },
   playingBadge: {
     top: 10,
     flexDirection: "row",

@@ -1,20 +1,15 @@
 import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View } from "react-native";
+import { View } from "react-native";
 
+import { AppText } from "../../components/AppText";
 import { Icon, type IconName } from "../../components/Icon";
 import { SkeletonLines } from "../../components/library/Skeleton";
 import { ThumbnailButton } from "../../components/library/ThumbnailButton";
 import { getWatchedPercent } from "../../components/library/WatchedLine";
 import { Tappable } from "../../components/Tappable";
-import {
-  createThemedStyles,
-  radius,
-  textStyles,
-  usePalette,
-  type ColorName,
-} from "../../components/theme";
+import { createThemedStyles, radius, type ColorName } from "../../components/theme";
 import { usePlayingVideoId, useResumePoint } from "../../features/casting/hooks";
 import type { FileInfo } from "../../features/library/fileInfoCache";
 import { useFileInfo } from "../../features/library/hooks";
@@ -50,9 +45,9 @@ function getTileNotice(
 
 function NoticeText({ icon, color, text }: TileNotice) {
   return (
-    <Text style={{ color: usePalette()[color] }}>
+    <AppText variant="detail" color={color}>
       <Icon name={icon} size={13} color={color} /> {text}
-    </Text>
+    </AppText>
   );
 }
 
@@ -66,7 +61,6 @@ interface VideoTileProps {
   onShowDetails(video: IndexedVideo): void;
 }
 
-/** Renders on each search key press, so it uses plain Text with static styles instead of AppText. */
 export const VideoTile = memo(function VideoTile({
   video,
   isSupported,
@@ -115,23 +109,25 @@ export const VideoTile = memo(function VideoTile({
           selectionNumber={selectionNumber}
           style={styles.preview}
         />
-        <Text
-          style={isPlaying ? styles.playingTitle : styles.title}
+        <AppText
+          variant="label"
+          color={isPlaying ? "accent" : "text"}
           numberOfLines={1}
           // Camera file names differ only at the end.
           ellipsizeMode="middle"
           maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         >
           {title}
-        </Text>
-        <Text
-          style={styles.detail}
+        </AppText>
+        <AppText
+          variant="detail"
+          color="mutedText"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         >
           {size && `${size} · `}
           {notice ? <NoticeText {...notice} /> : format}
-        </Text>
+        </AppText>
       </Tappable>
       {!isSelecting && (
         <ThumbnailButton
@@ -156,8 +152,5 @@ export function VideoTileSkeleton() {
 
 const useStyles = createThemedStyles((palette) => ({
   preview: { aspectRatio: THUMBNAIL_ASPECT_RATIO, marginBottom: CAPTION_MARGIN },
-  title: { ...textStyles.label, color: palette.text },
-  playingTitle: { ...textStyles.label, color: palette.accent },
-  detail: { ...textStyles.detail, color: palette.mutedText },
   skeletonPreview: { marginBottom: 10, borderRadius: radius.lg, backgroundColor: palette.muted },
 }));
