@@ -129,5 +129,3 @@ export function createVolumeController(
   const state: ReadableStore<VolumeState> = store;
   return { state, readStatus, setLevel, stepLevel, toggleMute };
 }
-
-export type VolumeController = ReturnType<typeof createVolumeController>;
