@@ -1,4 +1,4 @@
-/** The protocol-independent part of a simulated TV. Each protocol folder adds a service to it. */
+/** The protocol-independent part of a simulated TV. Each protocol adds a service to it. */
 import type { Subscribable } from "../../src/shared/emitter";
 import type { ReadableStore } from "../../src/shared/store";
 import type { MediaKind, RemoteKey } from "../../src/tv/types";

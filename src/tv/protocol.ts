@@ -1,4 +1,4 @@
-/** The contract that each protocol folder implements. */
+/** The contract that each protocol implements. */
 import type { DnsSdService, TvIo } from "./network";
 import type {
   DiscoveredDevice,

@@ -23,7 +23,7 @@ export interface DiscoveredDevice {
   /** IPv4 address. */
   host: string;
   port: number;
-  /** What the protocol needs to reach the device again. Opaque outside its folder; no secrets. */
+  /** What the protocol needs to reach the device again. Opaque outside that protocol; no secrets. */
   controlUrls: Record<string, string>;
   capabilities: Capability[];
 }
