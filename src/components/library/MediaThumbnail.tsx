@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState, type PropsWithChildren } from "react";
+import { useDeferredValue, useState, type PropsWithChildren } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useLibrary } from "../../features/library/context";
@@ -19,9 +19,11 @@ interface MediaThumbnailProps extends PropsWithChildren {
 export function MediaThumbnail({ asset, style, children }: MediaThumbnailProps) {
   const styles = useStyles();
   const Picture = asset.type === "video" ? VideoPicture : PhotoPicture;
+  // Images decode asynchronously anyway, so mounting them need not delay the rest of the screen.
+  const isPictureMounted = useDeferredValue(asset.id, "") === asset.id;
   return (
     <View style={[styles.frame, style]}>
-      <Picture key={asset.id} asset={asset} />
+      {isPictureMounted && <Picture key={asset.id} asset={asset} />}
       {children}
     </View>
   );
