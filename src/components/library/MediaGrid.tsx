@@ -9,7 +9,6 @@ import {
 } from "react";
 import {
   FlatList,
-  RefreshControl,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -22,7 +21,8 @@ import { useLibrary } from "../../features/library/context";
 import { buildGridRows, type GridRow } from "../../features/library/gridRows";
 import type { MediaAsset } from "../../features/library/types";
 import { createStore } from "../../shared/store";
-import { space, usePalette } from "../theme";
+import { space } from "../theme";
+import { ThemedRefreshControl } from "../ThemedRefreshControl";
 import { MediaGridRow, MONTH_HEADING_HEIGHT, TileRow, type GridMetrics } from "./MediaGridRow";
 import { Skeleton } from "./Skeleton";
 
@@ -80,7 +80,6 @@ function MeasuredGrid<Asset extends MediaAsset>({
   height,
 }: MediaGridProps<Asset> & Size) {
   const library = useLibrary();
-  const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList<GridRow>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -165,15 +164,7 @@ function MeasuredGrid<Asset extends MediaAsset>({
           />
         ) : null
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshLibrary}
-          tintColor={palette.accent}
-          colors={[palette.accent]}
-          progressBackgroundColor={palette.card}
-        />
-      }
+      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl, SectionList, StyleSheet, View } from "react-native";
+import { SectionList, StyleSheet, View } from "react-native";
 
 import { AdBanner } from "../../components/AdBanner";
 import { Page } from "../../components/Page";
@@ -9,7 +9,8 @@ import { PageHeader } from "../../components/PageHeader";
 import { RoundButton } from "../../components/RoundButton";
 import { GroupCaption } from "../../components/RowGroup";
 import { StatusMessage } from "../../components/StatusMessage";
-import { MAX_CONTENT_WIDTH, space, usePalette } from "../../components/theme";
+import { MAX_CONTENT_WIDTH, space } from "../../components/theme";
+import { ThemedRefreshControl } from "../../components/ThemedRefreshControl";
 import { useTvSections } from "../../features/devices/hooks";
 import type { Tv } from "../../features/devices/types";
 import { useIsShortWindow } from "../../shared/react/useIsShortWindow";
@@ -38,7 +39,6 @@ function useCurrentTime(): number {
 
 export function DevicesScreen() {
   const { t } = useTranslation();
-  const palette = usePalette();
   const sections = useTvSections();
   const { networkAccess, isSearching, rescan } = useDeviceScan();
   const connectTv = useConnectTv();
@@ -89,13 +89,7 @@ export function DevicesScreen() {
         contentContainerStyle={styles.content}
         refreshControl={
           // "Looking for TVs…" shows the progress, so the spinner does not stay for the 10 s.
-          <RefreshControl
-            refreshing={false}
-            onRefresh={rescan}
-            tintColor={palette.accent}
-            colors={[palette.accent]}
-            progressBackgroundColor={palette.card}
-          />
+          <ThemedRefreshControl refreshing={false} onRefresh={rescan} />
         }
         ListHeaderComponent={
           <NetworkStatus networkAccess={networkAccess} isSearching={isSearching} />
