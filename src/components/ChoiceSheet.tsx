@@ -21,6 +21,8 @@ interface ChoiceSheetProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel(value: Value): string;
+  /** Called when a press starts, to prepare a selection that may follow. */
+  onPressIn?(value: Value): void;
   onSelect(value: Value): void;
   /** Also called after a selection. */
   onClose(): void;
@@ -31,6 +33,7 @@ export function ChoiceSheet<Value extends string>({
   values,
   selectedValue,
   getLabel,
+  onPressIn,
   onSelect,
   onClose,
 }: ChoiceSheetProps<Value>) {
@@ -43,6 +46,7 @@ export function ChoiceSheet<Value extends string>({
               key={value}
               title={getLabel(value)}
               isSelected={value === selectedValue}
+              onPressIn={() => onPressIn?.(value)}
               onPress={() => {
                 onSelect(value);
                 onClose();

@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 
 import { usePalette, type ColorName } from "./theme";
 
@@ -11,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessible label. */
-export function Icon({ name, size = 20, color = "text" }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = "text" }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+});

@@ -16,6 +16,7 @@ export interface RowProps extends AccessibilityProps {
   trailing?: ReactNode;
   destructive?: boolean;
   onPress?(): void;
+  onPressIn?(): void;
 }
 
 export function Row({
@@ -26,6 +27,7 @@ export function Row({
   trailing,
   destructive,
   onPress,
+  onPressIn,
   ...accessibilityProps
 }: RowProps) {
   const content = (
@@ -45,7 +47,12 @@ export function Row({
     </>
   );
   return onPress ? (
-    <Tappable {...accessibilityProps} onPress={() => onPress()} style={styles.row}>
+    <Tappable
+      {...accessibilityProps}
+      onPress={() => onPress()}
+      onPressIn={onPressIn}
+      style={styles.row}
+    >
       {content}
     </Tappable>
   ) : (

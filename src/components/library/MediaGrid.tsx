@@ -1,5 +1,5 @@
 import {
-  useCallback,
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -8,27 +8,25 @@ import {
   type ReactNode,
 } from "react";
 import {
-  FlatList,
   StyleSheet,
   useWindowDimensions,
   View,
+  type FlatList,
   type LayoutChangeEvent,
-  type ListRenderItemInfo,
-  type ViewToken,
 } from "react-native";
 
-import { useLibrary } from "../../features/library/context";
 import { buildGridRows, type GridRow } from "../../features/library/gridRows";
 import type { MediaAsset } from "../../features/library/types";
-import { createStore } from "../../shared/store";
 import { space } from "../theme";
-import { ThemedRefreshControl } from "../ThemedRefreshControl";
-import { MediaGridRow, MONTH_HEADING_HEIGHT, TileRow, type GridMetrics } from "./MediaGridRow";
+import { GridHeaderContext, MediaGridList } from "./MediaGridList";
+import {
+  GridContentProvider,
+  MONTH_HEADING_HEIGHT,
+  TileRow,
+  type GridContent,
+  type GridMetrics,
+} from "./MediaGridRow";
 import { Skeleton } from "./Skeleton";
-
-/** In viewport heights: the visible one, and one above and below it. */
-const WINDOW_SIZE = 3;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
 
 interface MediaGridProps<Asset> {
   assets: readonly Asset[];
@@ -79,99 +77,57 @@ function MeasuredGrid<Asset extends MediaAsset>({
   width,
   height,
 }: MediaGridProps<Asset> & Size) {
-  const library = useLibrary();
   const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlatList<GridRow>>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const [visibleRowIndexes] = useState(() => createStore<readonly (number | null)[]>([]));
 
   const metrics = useMemo(() => getMetrics(width, fontScale), [getMetrics, width, fontScale]);
   const rows = useMemo(() => {
     const headingHeight = hasMonthHeadings ? MONTH_HEADING_HEIGHT : null;
     return buildGridRows(assets, { ...metrics, headingHeight });
   }, [assets, metrics, hasMonthHeadings]);
+  const content = useMemo<GridContent>(
+    () => ({
+      rows,
+      metrics,
+      renderTiles: ({ startIndex, endIndex }) =>
+        assets.slice(startIndex, endIndex).map((asset) => renderTile(asset)),
+    }),
+    [assets, metrics, renderTile, rows],
+  );
   const viewportRowCount = Math.max(Math.ceil(height / metrics.rowHeight), 1);
   const isEmpty = rows.length === 0 && !isLoading;
+
+  // Mounted rows read `content` from context, so the list can update after they are painted,
+  // unless it has to add or remove a row of the first viewport.
+  const deferredRows = useDeferredValue(rows);
+  const canDeferList = Math.min(rows.length, deferredRows.length) >= viewportRowCount;
 
   // Not a layout effect: those run again when a frozen screen returns, and would lose the offset.
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  const renderTiles = useCallback(
-    (row: GridRow) => assets.slice(row.startIndex, row.endIndex).map((asset) => renderTile(asset)),
-    [assets, renderTile],
-  );
-  const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<GridRow>) => (
-      <MediaGridRow
-        row={item}
-        rowIndex={index}
-        isInFirstViewport={index < viewportRowCount}
-        metrics={metrics}
-        visibleRowIndexes={visibleRowIndexes}
-        renderTiles={renderTiles}
-      />
-    ),
-    [metrics, viewportRowCount, visibleRowIndexes, renderTiles],
-  );
-  const updateVisibleRows = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
-      visibleRowIndexes.setState(viewableItems.map(({ index }) => index)),
-    [visibleRowIndexes],
-  );
-
-  async function refreshLibrary() {
-    setIsRefreshing(true);
-    await library.refresh();
-    setIsRefreshing(false);
-  }
-
   return (
-    <FlatList
-      ref={listRef}
-      testID="media-grid"
-      data={rows}
-      renderItem={renderRow}
-      CellRendererComponent={UnmeasuredCell}
-      keyExtractor={(_row, index) => String(index)}
-      getItemLayout={(data, index) => ({
-        index,
-        offset: headerHeight + (data?.[index]?.offset ?? 0),
-        length: data?.[index]?.height ?? 0,
-      })}
-      initialNumToRender={viewportRowCount}
-      maxToRenderPerBatch={viewportRowCount}
-      windowSize={WINDOW_SIZE}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={updateVisibleRows}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-          {!isEmpty && header}
-        </View>
-      }
-      ListEmptyComponent={isEmpty ? <View style={styles.empty}>{emptyMessage}</View> : null}
-      ListFooterComponent={
-        isLoading ? (
-          <SkeletonRows
-            metrics={metrics}
-            rowCount={rows.length === 0 ? viewportRowCount : 1}
-            tile={skeletonTile}
-          />
-        ) : null
-      }
-      refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshLibrary} />}
-    />
+    <GridContentProvider value={content}>
+      <GridHeaderContext value={isEmpty ? null : header}>
+        <MediaGridList
+          ref={listRef}
+          rows={canDeferList ? deferredRows : rows}
+          viewportRowCount={viewportRowCount}
+          emptyView={isEmpty ? <View style={styles.empty}>{emptyMessage}</View> : null}
+          footer={
+            isLoading ? (
+              <SkeletonRows
+                metrics={metrics}
+                rowCount={rows.length === 0 ? viewportRowCount : 1}
+                tile={skeletonTile}
+              />
+            ) : null
+          }
+        />
+      </GridHeaderContext>
+    </GridContentProvider>
   );
-}
-
-/** Row heights are computed, so the default cell's extra view and layout event are not needed. */
-function UnmeasuredCell({ children }: { children: ReactNode }) {
-  return children;
 }
 
 function SkeletonRows(props: { metrics: GridMetrics; rowCount: number; tile: ReactElement }) {
@@ -188,6 +144,5 @@ function SkeletonRows(props: { metrics: GridMetrics; rowCount: number; tile: Rea
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { flexGrow: 1 },
   empty: { flexGrow: 1, padding: space.gutter },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { OnScreenContext } from "../../features/library/context";
 import type { GridRow } from "../../features/library/gridRows";
 import { useFormatters } from "../../i18n/useFormatters";
+import { createRequiredContext } from "../../shared/react/createRequiredContext";
 import { useStore } from "../../shared/react/useStore";
 import type { ReadableStore } from "../../shared/store";
 import { AppText, COMPACT_FONT_SCALE } from "../AppText";
@@ -20,6 +21,15 @@ export interface GridMetrics {
   columnGap: number;
   paddingHorizontal: number;
 }
+
+export interface GridContent {
+  rows: readonly GridRow[];
+  metrics: GridMetrics;
+  renderTiles(row: GridRow): ReactNode[];
+}
+
+export const [GridContentProvider, useGridContent] =
+  createRequiredContext<GridContent>("GridContent");
 
 /** Tiles are keyed by column, so a new search or sort updates them instead of remounting them. */
 export function TileRow({ metrics, tiles }: { metrics: GridMetrics; tiles: ReactNode[] }) {
@@ -52,13 +62,15 @@ const MonthHeading = memo(function MonthHeading({ monthStart }: { monthStart: nu
   );
 });
 
-interface RowContentProps {
-  row: GridRow;
-  metrics: GridMetrics;
-  renderTiles(row: GridRow): ReactNode[];
+interface RowContentProps extends GridContent {
+  rowIndex: number;
 }
 
-const RowContent = memo(function RowContent({ row, metrics, renderTiles }: RowContentProps) {
+const RowContent = memo(function RowContent(props: RowContentProps) {
+  const { rows, rowIndex, metrics, renderTiles } = props;
+  const row = rows[rowIndex];
+  // When `rows` shrinks, the list unmounts the excess rows in a later render.
+  if (!row) return null;
   return (
     <>
       {row.heading && <MonthHeading monthStart={row.heading.monthStart} />}
@@ -67,7 +79,7 @@ const RowContent = memo(function RowContent({ row, metrics, renderTiles }: RowCo
   );
 });
 
-interface MediaGridRowProps extends RowContentProps {
+interface MediaGridRowProps {
   rowIndex: number;
   /** Whether the row shows after the grid has returned to the top. */
   isInFirstViewport: boolean;
@@ -77,15 +89,14 @@ interface MediaGridRowProps extends RowContentProps {
 export const MediaGridRow = memo(function MediaGridRow(props: MediaGridRowProps) {
   const { rowIndex, isInFirstViewport, visibleRowIndexes } = props;
   const isOnScreen = useStore(visibleRowIndexes, (indexes) => indexes.includes(rowIndex));
+  const currentContent = useGridContent();
   // Off-screen rows update in a later, interruptible render, so the visible ones are painted first.
-  const deferredProps = useDeferredValue(props);
-  const { row, metrics, renderTiles } = isOnScreen || isInFirstViewport ? props : deferredProps;
+  const deferredContent = useDeferredValue(currentContent);
+  const content = isOnScreen || isInFirstViewport ? currentContent : deferredContent;
   return (
-    <View style={{ height: props.row.height }}>
-      <OnScreenContext value={isOnScreen}>
-        <RowContent row={row} metrics={metrics} renderTiles={renderTiles} />
-      </OnScreenContext>
-    </View>
+    <OnScreenContext value={isOnScreen}>
+      <RowContent {...content} rowIndex={rowIndex} />
+    </OnScreenContext>
   );
 });
 

@@ -93,6 +93,25 @@ export function sortVideos(
   return datedVideos.concat(videos.filter((video) => video.createdAt === null));
 }
 
+interface SortResult {
+  sortOrder: VideoSortOrder;
+  sortedVideos: readonly IndexedVideo[];
+}
+
+const lastSortResults = new WeakMap<readonly IndexedVideo[], SortResult>();
+
+/** `sortVideos`, memoised for the last `sortOrder` of each `videos` array. */
+export function getSortedVideos(
+  videos: readonly IndexedVideo[],
+  sortOrder: VideoSortOrder,
+): readonly IndexedVideo[] {
+  const lastResult = lastSortResults.get(videos);
+  if (lastResult?.sortOrder === sortOrder) return lastResult.sortedVideos;
+  const sortedVideos = sortVideos(videos, sortOrder);
+  lastSortResults.set(videos, { sortOrder, sortedVideos });
+  return sortedVideos;
+}
+
 /** Keeps the videos for which every term of `searchText` is in the title or is the extension. */
 export function searchVideos(
   videos: readonly IndexedVideo[],

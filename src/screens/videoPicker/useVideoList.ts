@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useTvConnection } from "../../features/devices/hooks";
 import { useLibrary } from "../../features/library/context";
 import { useAssetIndex } from "../../features/library/hooks";
-import { searchVideos, sortVideos } from "../../features/library/videoQuery";
+import { getSortedVideos, searchVideos } from "../../features/library/videoQuery";
 import { createSupportCheck } from "../../features/library/videoSupport";
 import { useStore } from "../../shared/react/useStore";
 
@@ -21,7 +21,7 @@ export function useVideoList(searchText: string) {
   // Pages arrive newest first. In any other order, each page would move the tiles already shown.
   const isOrderFinal = status !== "loading" || sortOrder === "newest";
   const sortedVideos = useMemo(
-    () => (isOrderFinal ? sortVideos(assets, sortOrder) : []),
+    () => (isOrderFinal ? getSortedVideos(assets, sortOrder) : []),
     [assets, sortOrder, isOrderFinal],
   );
   const matches = useMemo(() => searchVideos(sortedVideos, searchText), [sortedVideos, searchText]);
