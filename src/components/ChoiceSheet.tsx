@@ -3,15 +3,25 @@ import { View } from "react-native";
 import { Icon } from "./Icon";
 import { Row, type RowProps } from "./Row";
 import { RowGroup } from "./RowGroup";
-import { Sheet } from "./Sheet";
+import { Sheet, useDismissSheet } from "./Sheet";
 
-export function ChoiceRow({ isSelected, ...rowProps }: RowProps & { isSelected: boolean }) {
+export interface ChoiceRowProps extends Omit<RowProps, "onPress"> {
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+/** Dismisses its sheet when pressed. A press during the exit animation is ignored. */
+export function ChoiceRow({ isSelected, onSelect, ...rowProps }: ChoiceRowProps) {
+  const dismissSheet = useDismissSheet();
   return (
     <Row
       {...rowProps}
       role="radio"
       aria-checked={isSelected}
       trailing={isSelected && <Icon name="checkmark-circle" size={24} color="accent" />}
+      onPress={() => {
+        if (dismissSheet()) onSelect();
+      }}
     />
   );
 }
@@ -47,10 +57,7 @@ export function ChoiceSheet<Value extends string>({
               title={getLabel(value)}
               isSelected={value === selectedValue}
               onPressIn={() => onPressIn?.(value)}
-              onPress={() => {
-                onSelect(value);
-                onClose();
-              }}
+              onSelect={() => onSelect(value)}
             />
           ))}
         </RowGroup>

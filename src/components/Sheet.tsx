@@ -1,20 +1,22 @@
-import { useEffect, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { createRequiredContext } from "../shared/react/createRequiredContext";
 import { AppText } from "./AppText";
 import { DoubleTapGuard } from "./DoubleTapGuard";
 import { RoundButton } from "./RoundButton";
 import { SheetModal } from "./SheetModal";
 import { createThemedStyles, MAX_CONTENT_WIDTH, radius, space } from "./theme";
 import { ToastOutlet } from "./Toast";
+import { useSheetAnimation } from "./useSheetAnimation";
 
-const ENTRY_OFFSET = 48;
-const ENTRY_ANIMATION_MS = 180;
-const DISMISS_DRAG_DISTANCE = 72;
+const [DismissSheetProvider, useDismissSheet] =
+  createRequiredContext<() => boolean>("DismissSheet");
+export { useDismissSheet };
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -30,38 +32,37 @@ export function Sheet({ title, message, onClose, scrollable = true, children }: 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(ENTRY_OFFSET);
-  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, { duration: ENTRY_ANIMATION_MS })), [offset]);
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY }) => {
-      // The panel always returns, because onClose can ask a question instead of unmounting it.
-      offset.set(withTiming(0, { duration: ENTRY_ANIMATION_MS }));
-      if (translationY > DISMISS_DRAG_DISTANCE) onClose();
-    });
+  const { backdropStyle, panelStyle, measurePanel, dragGesture, dismissSheet } =
+    useSheetAnimation(onClose);
 
   const content = (
-    <>
+    <DismissSheetProvider value={dismissSheet}>
       {message !== undefined && <AppText color="mutedText">{message}</AppText>}
       {children}
-    </>
+    </DismissSheetProvider>
   );
 
   return (
-    <SheetModal label={title} onClose={onClose}>
-      <GestureHandlerRootView style={styles.backdrop}>
+    <SheetModal label={title} onRequestClose={dismissSheet} onScreenBlur={onClose}>
+      <GestureHandlerRootView style={styles.root}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
         <DoubleTapGuard style={StyleSheet.absoluteFill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={dismissSheet}
+            style={StyleSheet.absoluteFill}
+          />
         </DoubleTapGuard>
         <KeyboardAvoidingView
           behavior="padding"
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={dismissSheet}
           style={[styles.container, { paddingTop: insets.top + space.xl }]}
         >
-          <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}>
+          <Animated.View
+            onLayout={measurePanel}
+            style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}
+          >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
@@ -74,7 +75,7 @@ export function Sheet({ title, message, onClose, scrollable = true, children }: 
               icon="close"
               color="mutedText"
               label={t("common.close")}
-              onPress={onClose}
+              onPress={dismissSheet}
               style={styles.closeButton}
             />
             {scrollable ? (
@@ -98,7 +99,8 @@ export function Sheet({ title, message, onClose, scrollable = true, children }: 
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  backdrop: { flex: 1, backgroundColor: palette.backdrop },
+  root: { flex: 1 },
+  backdrop: { backgroundColor: palette.backdrop },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   toastArea: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
   panel: {

@@ -25,19 +25,24 @@ function useIsNewestSheet(): boolean {
 interface SheetModalProps extends PropsWithChildren {
   /** The accessible name. */
   label: string;
-  onClose(): void;
+  /** Called for the system's Back. */
+  onRequestClose(): void;
+  onScreenBlur(): void;
 }
 
 /**
  * The window of a sheet. iOS refuses to present a second modal and React Native never retries, so
  * a newer sheet, such as pairing, replaces the open one until it closes.
  */
-export function SheetModal({ label, onClose, children }: SheetModalProps) {
+export function SheetModal({ label, onRequestClose, onScreenBlur, children }: SheetModalProps) {
   const isNewestSheet = useIsNewestSheet();
 
   // A finished connect or a tapped notification can navigate while a screen's sheet is open.
   const screenNavigation = useContext(NavigationContext);
-  useEffect(() => screenNavigation?.addListener("blur", onClose), [screenNavigation, onClose]);
+  useEffect(
+    () => screenNavigation?.addListener("blur", onScreenBlur),
+    [screenNavigation, onScreenBlur],
+  );
 
   if (!isNewestSheet) return null;
   return (
@@ -47,7 +52,7 @@ export function SheetModal({ label, onClose, children }: SheetModalProps) {
       navigationBarTranslucent
       aria-label={label}
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-      onRequestClose={onClose}
+      onRequestClose={onRequestClose}
     >
       {children}
     </Modal>

@@ -1,11 +1,10 @@
-import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import type { MediaCatalog } from "../../features/library/catalog";
 import { useAlbumAssetCount, useAlbums, useAssetIndex } from "../../features/library/hooks";
 import type { MediaAlbum, MediaAsset } from "../../features/library/types";
-import { ChoiceRow } from "../ChoiceSheet";
+import { ChoiceRow, type ChoiceRowProps } from "../ChoiceSheet";
 import { NoticeBanner } from "../NoticeBanner";
 import { Sheet } from "../Sheet";
 import { createThemedStyles, radius, space } from "../theme";
@@ -13,8 +12,6 @@ import { MediaThumbnail } from "./MediaThumbnail";
 import { Skeleton, SkeletonLines } from "./Skeleton";
 
 const ROW_PADDING = 14;
-
-type ChoiceRowProps = ComponentProps<typeof ChoiceRow>;
 
 export interface AlbumChoiceProps {
   catalog: MediaCatalog;
@@ -43,10 +40,7 @@ export function AlbumSheet({
         <View style={styles.cover} />
       ),
       isSelected: album?.id === selectedAlbum?.id,
-      onPress() {
-        onSelect(album);
-        onClose();
-      },
+      onSelect: () => onSelect(album),
     };
   }
 
