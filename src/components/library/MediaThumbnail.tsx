@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useDeferredValue, useState, type PropsWithChildren } from "react";
+import { useEffect, useState, type PropsWithChildren } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useLibrary } from "../../features/library/context";
@@ -15,12 +15,24 @@ interface MediaThumbnailProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
+/**
+ * False for the first frame of each `assetId`. Images decode asynchronously anyway, so mounting
+ * them need not delay the rest of the screen. A deferred render would wait for off-screen rows.
+ */
+function useIsPictureMounted(assetId: string): boolean {
+  const [mountedAssetId, setMountedAssetId] = useState<string | null>(null);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setMountedAssetId(assetId));
+    return () => cancelAnimationFrame(frameId);
+  }, [assetId]);
+  return mountedAssetId === assetId;
+}
+
 /** A decorative picture of a video or photo. `children` are drawn over it. */
 export function MediaThumbnail({ asset, style, children }: MediaThumbnailProps) {
   const styles = useStyles();
   const Picture = asset.type === "video" ? VideoPicture : PhotoPicture;
-  // Images decode asynchronously anyway, so mounting them need not delay the rest of the screen.
-  const isPictureMounted = useDeferredValue(asset.id, "") === asset.id;
+  const isPictureMounted = useIsPictureMounted(asset.id);
   return (
     <View style={[styles.frame, style]}>
       {isPictureMounted && <Picture key={asset.id} asset={asset} />}

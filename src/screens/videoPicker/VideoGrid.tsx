@@ -17,7 +17,8 @@ import { useCastVideos } from "./useCastVideos";
 import type { SelectMode } from "./useSelectMode";
 import { useVideoList } from "./useVideoList";
 import { VideoDetailsSheet } from "./VideoDetailsSheet";
-import { VideoTile, VideoTileSkeleton } from "./VideoTile";
+import { VideoTile } from "./VideoTile";
+import { VideoTileSkeleton } from "./VideoTileContent";
 
 interface VideoGridProps {
   searchText: string;
