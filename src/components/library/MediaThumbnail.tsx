@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useEffect, useState, type PropsWithChildren } from "react";
+import { memo, useEffect, useState, type PropsWithChildren } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { useLibrary } from "../../features/library/context";
@@ -29,7 +29,11 @@ function useIsPictureMounted(assetId: string): boolean {
 }
 
 /** A decorative picture of a video or photo. `children` are drawn over it. */
-export function MediaThumbnail({ asset, style, children }: MediaThumbnailProps) {
+export const MediaThumbnail = memo(function MediaThumbnail({
+  asset,
+  style,
+  children,
+}: MediaThumbnailProps) {
   const styles = useStyles();
   const Picture = asset.type === "video" ? VideoPicture : PhotoPicture;
   const isPictureMounted = useIsPictureMounted(asset.id);
@@ -39,7 +43,7 @@ export function MediaThumbnail({ asset, style, children }: MediaThumbnailProps) 
       {children}
     </View>
   );
-}
+});
 
 function VideoPicture({ asset }: { asset: MediaAsset }) {
   const { thumbnails } = useLibrary();

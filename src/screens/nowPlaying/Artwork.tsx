@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { MediaThumbnail } from "../../components/library/MediaThumbnail";
@@ -8,7 +9,7 @@ import type { MediaAsset } from "../../features/library/types";
 const ASPECT_RATIO = 16 / 9;
 
 /** Full width where there is room. On a short screen it shrinks, so the controls stay in view. */
-export function Artwork({ video }: { video: MediaAsset }) {
+export const Artwork = memo(function Artwork({ video }: { video: MediaAsset }) {
   const styles = useStyles();
   const maxHeight = useContentWidth() / ASPECT_RATIO;
   return (
@@ -16,7 +17,7 @@ export function Artwork({ video }: { video: MediaAsset }) {
       <MediaThumbnail asset={video} style={styles.picture} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((palette) => ({
   // Grows to `maxHeight`. The height left over is split between this margin and the controls'.

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,7 @@ const ADJUST_STEP_COUNT = 20;
 const UNKNOWN_DURATION = "–:––";
 
 /** The only part of Now Playing that re-renders on a position tick. */
-export function SeekBar() {
+export const SeekBar = memo(function SeekBar() {
   const { t } = useTranslation();
   const { videos } = useCasting();
   const { positionMs, durationMs } = useSessionProgress();
@@ -51,7 +51,7 @@ export function SeekBar() {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   times: {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -13,7 +14,7 @@ const SKIP_BACK_SECONDS = 10;
 const SKIP_FORWARD_SECONDS = 30;
 const BUTTON_SIZE = 48;
 
-function SeekButton({ offsetSeconds }: { offsetSeconds: number }) {
+const SeekButton = memo(function SeekButton({ offsetSeconds }: { offsetSeconds: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { videos } = useCasting();
@@ -30,7 +31,7 @@ function SeekButton({ offsetSeconds }: { offsetSeconds: number }) {
       </AppText>
     </Tappable>
   );
-}
+});
 
 export function TransportControls({ session }: { session: SessionSummary }) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -33,7 +33,7 @@ function VolumeSlider({ status, setLevel, stepVolume }: ReturnType<typeof useVol
   );
 }
 
-export function VolumeControl() {
+export const VolumeControl = memo(function VolumeControl() {
   const { t } = useTranslation();
   const volume = useVolume();
   const { mode, status, stepVolume } = volume;
@@ -66,7 +66,7 @@ export function VolumeControl() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.xs, paddingHorizontal: 2 },

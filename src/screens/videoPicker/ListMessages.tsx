@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,15 +10,23 @@ import { space } from "../../components/theme";
 import { useLibrary } from "../../features/library/context";
 import type { VideoList } from "./useVideoList";
 
-export function ListSummary({ list, isSelecting }: { list: VideoList; isSelecting: boolean }) {
+interface ListSummaryProps {
+  isSelecting: boolean;
+  isLoading: boolean;
+  shownCount: number;
+  /** Null while Supported only is off. */
+  hiddenCount: number | null;
+}
+
+export const ListSummary = memo(function ListSummary(props: ListSummaryProps) {
+  const { isSelecting, isLoading, shownCount, hiddenCount } = props;
   const { t } = useTranslation();
-  const { status, options, videos, hiddenCount } = list;
 
   function getSummaryText() {
     if (isSelecting) return t("library.picker.selectHint");
-    if (status === "loading") return t("library.counting");
-    const shownText = t("library.video.count", { count: videos.length });
-    if (!options.supportedOnly) return shownText;
+    if (isLoading) return t("library.counting");
+    const shownText = t("library.video.count", { count: shownCount });
+    if (hiddenCount === null) return shownText;
     if (hiddenCount === 0) return `${shownText} · ${t("library.picker.noneHidden")}`;
     return `${shownText} · ${t("library.picker.hiddenCount", { count: hiddenCount })}`;
   }
@@ -30,7 +39,7 @@ export function ListSummary({ list, isSelecting }: { list: VideoList; isSelectin
       </AppText>
     </View>
   );
-}
+});
 
 export function EmptyListMessage({
   list,

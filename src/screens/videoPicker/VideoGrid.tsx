@@ -37,6 +37,7 @@ export function VideoGrid({ searchText, selectMode, onClearSearch }: VideoGridPr
   const [detailsVideo, setDetailsVideo] = useState<IndexedVideo | null>(null);
   const list = useVideoList(searchText);
   const { videos, options, isMimeTypeSupported } = list;
+  const isLoading = list.status === "loading";
   const { isActive: isSelecting, selectedVideos, toggleVideo } = selectMode;
 
   // A cast can download a video from iCloud or find it deleted, with no library event.
@@ -89,13 +90,20 @@ export function VideoGrid({ searchText, selectMode, onClearSearch }: VideoGridPr
     <>
       <MediaGrid
         assets={videos}
-        isLoading={list.status === "loading"}
+        isLoading={isLoading}
         hasMonthHeadings={options.sortOrder === "newest" || options.sortOrder === "oldest"}
         scrollResetKey={JSON.stringify([options, searchText])}
         getMetrics={getVideoGridMetrics}
         renderTile={renderTile}
         skeletonTile={<VideoTileSkeleton />}
-        header={<ListSummary list={list} isSelecting={isSelecting} />}
+        header={
+          <ListSummary
+            isSelecting={isSelecting}
+            isLoading={isLoading}
+            shownCount={videos.length}
+            hiddenCount={options.supportedOnly ? list.hiddenCount : null}
+          />
+        }
         emptyMessage={<EmptyListMessage list={list} onClearSearch={onClearSearch} />}
       />
       {detailsVideo && (
