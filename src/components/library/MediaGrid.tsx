@@ -89,10 +89,11 @@ function MeasuredGrid<Asset extends MediaAsset>({
     () => ({
       rows,
       metrics,
+      scrollResetKey,
       renderTiles: ({ startIndex, endIndex }) =>
         assets.slice(startIndex, endIndex).map((asset) => renderTile(asset)),
     }),
-    [assets, metrics, renderTile, rows],
+    [assets, metrics, renderTile, rows, scrollResetKey],
   );
   const viewportRowCount = Math.max(Math.ceil(height / metrics.rowHeight), 1);
   const isEmpty = rows.length === 0 && !isLoading;

@@ -25,6 +25,7 @@ export interface GridMetrics {
 export interface GridContent {
   rows: readonly GridRow[];
   metrics: GridMetrics;
+  scrollResetKey: string | undefined;
   renderTiles(row: GridRow): ReactNode[];
 }
 
@@ -92,7 +93,9 @@ export const MediaGridRow = memo(function MediaGridRow(props: MediaGridRowProps)
   const currentContent = useGridContent();
   // Off-screen rows update in a later, interruptible render, so the visible ones are painted first.
   const deferredContent = useDeferredValue(currentContent);
-  const content = isOnScreen || isInFirstViewport ? currentContent : deferredContent;
+  const isScrollingToTop = currentContent.scrollResetKey !== deferredContent.scrollResetKey;
+  const willBeVisible = isInFirstViewport || (isOnScreen && !isScrollingToTop);
+  const content = willBeVisible ? currentContent : deferredContent;
   return (
     <OnScreenContext value={isOnScreen}>
       <RowContent {...content} rowIndex={rowIndex} />

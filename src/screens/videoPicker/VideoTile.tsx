@@ -22,58 +22,64 @@ interface VideoTileProps extends TileInput {
 
 /**
  * A search or sort gives each mounted tile another video. The content and the press handlers
- * follow at once; the buttons re-render only for their accessible names, which can wait for the paint.
+ * update at once. The accessible name and the details button follow in a deferred render.
  */
 export const VideoTile = memo(function VideoTile(props: VideoTileProps) {
   const { video, selectionNumber, onPress, onLongPress, onShowDetails } = props;
   const state = useDerivedTileState(props);
-  const deferredState = useDeferredValue(state);
+  const deferredState = useDeferredValue<TileState | null>(state, null);
   const handlePress = useLatestCallback(() => onPress(video));
   const handleLongPress = useLatestCallback(() => onLongPress(video));
   const handleShowDetails = useLatestCallback(() => onShowDetails(video));
+  const isSelecting = selectionNumber !== undefined;
   return (
     <TileStateProvider value={state}>
-      <TileButtons
-        labelState={deferredState}
-        selectionNumber={selectionNumber}
+      <TileButton
+        labelState={deferredState ?? state}
+        isSelected={isSelecting ? selectionNumber !== null : undefined}
         onPress={handlePress}
         onLongPress={handleLongPress}
-        onShowDetails={handleShowDetails}
       />
+      {deferredState && !isSelecting && (
+        <DetailsButton title={deferredState.title} onPress={handleShowDetails} />
+      )}
     </TileStateProvider>
   );
 });
 
-interface TileButtonsProps extends Pick<TileInput, "selectionNumber"> {
+interface TileButtonProps {
   labelState: TileState;
+  /** Undefined outside select mode. */
+  isSelected: boolean | undefined;
   onPress(): void;
   onLongPress(): void;
-  onShowDetails(): void;
 }
 
-const TileButtons = memo(function TileButtons(props: TileButtonsProps) {
-  const { labelState, selectionNumber, onPress, onLongPress, onShowDetails } = props;
+const TileButton = memo(function TileButton(props: TileButtonProps) {
+  const { labelState, isSelected, onPress, onLongPress } = props;
   const { t } = useTranslation();
-  const isSelecting = selectionNumber !== undefined;
   return (
-    <>
-      <Tappable
-        testID="video-tile"
-        role={isSelecting ? "checkbox" : "button"}
-        aria-checked={isSelecting ? selectionNumber !== null : undefined}
-        aria-label={getTileLabel(t, labelState)}
-        onPress={onPress}
-        onLongPress={onLongPress}
-      >
-        <VideoTileContent />
-      </Tappable>
-      {!isSelecting && (
-        <ThumbnailButton
-          icon="ellipsis-horizontal"
-          label={t("library.tile.details", { title: labelState.title })}
-          onPress={onShowDetails}
-        />
-      )}
-    </>
+    <Tappable
+      testID="video-tile"
+      role={isSelected === undefined ? "button" : "checkbox"}
+      aria-checked={isSelected}
+      aria-label={getTileLabel(t, labelState)}
+      onPress={onPress}
+      onLongPress={onLongPress}
+    >
+      <VideoTileContent />
+    </Tappable>
+  );
+});
+
+const DetailsButton = memo(function DetailsButton(props: { title: string; onPress(): void }) {
+  const { title, onPress } = props;
+  const { t } = useTranslation();
+  return (
+    <ThumbnailButton
+      icon="ellipsis-horizontal"
+      label={t("library.tile.details", { title })}
+      onPress={onPress}
+    />
   );
 });
