@@ -30,7 +30,8 @@ export async function connectToTv(
 
   if (services.androidTv || services.samsung || services.webos) {
     await expect(page.getByRole("dialog")).toBeVisible(CONNECT_TIMEOUT);
-    await (skipPairing ? page.keyboard.press("Escape") : pairRemote(page, client, name));
+    const closeButton = page.getByRole("dialog").getByRole("button").first();
+    await (skipPairing ? closeButton.click() : pairRemote(page, client, name));
     await expect(page.getByRole("dialog")).toBeHidden(CONNECT_TIMEOUT);
   }
   await expect(devicesTab).toHaveAttribute("aria-selected", "false", CONNECT_TIMEOUT);

@@ -1,13 +1,14 @@
 import { expect, test } from "./support/fixture";
 import {
   getGrid,
+  getSheet,
   getSupportedSwitch,
   getTile,
   getTiles,
   scrollGrid,
   selectOption,
 } from "./support/library";
-import { getButton, openVideoPicker, TV_NAME } from "./support/playback";
+import { expectVideoPlaying, getButton, openVideoPicker, TV_NAME } from "./support/playback";
 
 test("search ignores case and accents, and covers the whole library", async ({ app, page }) => {
   await app.simulation.setSwitches({ library: 10_000 });
@@ -43,6 +44,63 @@ test("a new search starts at the top", async ({ app, page }) => {
   await page.getByRole("searchbox").fill("lake");
   await expect(getTile(app, "Lake morning 2")).toBeInViewport();
   await expect(getTile(app, "Lake morning 2").locator("img")).toBeVisible();
+});
+
+test("the search field keeps the focus when the grid returns to the top", async ({ app, page }) => {
+  await openVideoPicker(app, { library: 1_000 });
+  await scrollGrid(app, 2_000);
+  await page.getByRole("searchbox").pressSequentially("lake", { delay: 100 });
+  await expect(page.getByRole("searchbox")).toHaveValue("lake");
+});
+
+test("a tap right after a search casts the video that the tile shows", async ({ app, page }) => {
+  await openVideoPicker(app);
+  // Clicks as soon as the title changes, before the deferred render of the tile's label.
+  await getTiles(app)
+    .first()
+    .evaluate((tile: HTMLElement) => {
+      new MutationObserver((_mutations, observer) => {
+        if (!tile.textContent?.includes("Night hike")) return;
+        observer.disconnect();
+        tile.click();
+      }).observe(tile, { characterData: true, childList: true, subtree: true });
+    });
+
+  await page.getByRole("searchbox").fill("night hike");
+
+  await expectVideoPlaying(app, "Night hike");
+});
+
+test("a search shortens the grid to its matches", async ({ app, page }) => {
+  await openVideoPicker(app, { library: 240 });
+  await page.getByRole("searchbox").fill("lake");
+  await expect(page.getByText("20 videos", { exact: true })).toBeVisible();
+
+  await expect(async () => {
+    await getGrid(app).evaluate((grid) => (grid.scrollTop = grid.scrollHeight));
+    await expect(getTile(app, "Lake morning 230")).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+});
+
+test("clearing a search with one match fills the screen again", async ({ app, page }) => {
+  await openVideoPicker(app);
+  await page.getByRole("searchbox").fill("lake");
+  await expect(getTiles(app)).toHaveCount(1);
+
+  await getButton(app, "Clear search").click();
+
+  await expect(getTiles(app).nth(5).locator("img")).toBeInViewport();
+});
+
+test("a cancelled press on a sort option keeps the order", async ({ app, page }) => {
+  await openVideoPicker(app);
+  await getButton(app, "Sort by: Newest").click();
+  const heading = page.getByRole("heading", { name: "Sort by" });
+  await page.getByRole("radio", { name: "Name" }).dragTo(heading);
+  await getButton(app, "Close").click();
+  await expect(getSheet(app)).toBeHidden();
+
+  await expect(getTiles(app).first()).toContainText("Sunset at the ridge");
 });
 
 test("the album sheet gives each album a cover and a count", async ({ app, page }) => {

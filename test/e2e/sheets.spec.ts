@@ -1,7 +1,7 @@
 import type { Locator } from "@playwright/test";
 
 import { expect, test } from "./support/fixture";
-import { getButton, TV_NAME } from "./support/playback";
+import { getButton, openVideoPicker, TV_NAME } from "./support/playback";
 
 const CODE_TV = "Den Google TV";
 
@@ -27,6 +27,30 @@ test("a sheet closes when the app leaves its screen", async ({ app, page }) => {
   await expect(page.getByRole("dialog")).toBeHidden();
 });
 
+for (const reducedMotion of ["no-preference", "reduce"] as const) {
+  test(`a choice closes its sheet with reduced motion set to ${reducedMotion}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openVideoPicker(app);
+    await getButton(app, "Sort by: Newest").click();
+    await page.getByRole("radio", { name: "Name" }).click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+  });
+}
+
+test("a closing sheet ignores a second choice", async ({ app, page }) => {
+  await openVideoPicker(app);
+  await getButton(app, "Sort by: Newest").click();
+  const options = page.getByRole("radio", { name: /Name|Longest/ });
+  await expect(options).toHaveCount(2);
+
+  await options.evaluateAll((rows: HTMLElement[]) => rows.forEach((row) => row.click()));
+
+  await expect(getButton(app, "Sort by: Name")).toBeVisible();
+});
+
 test.describe("the rename sheet", () => {
   test.beforeEach(async ({ app }) => {
     await app.open({ tvs: [TV_NAME] });
@@ -44,5 +68,13 @@ test.describe("the rename sheet", () => {
     await heading.dragTo(getButton(app, "Save"), { force: true, steps: 10 });
     await expect(page.getByRole("heading", { name: "Discard the new name?" })).toBeVisible();
     await expect(getButton(app, "Cancel")).toBeInViewport({ ratio: 1 });
+  });
+
+  test("closes on a second dismissal after asking to discard the name", async ({ app, page }) => {
+    await page.getByRole("textbox", { name: "Name" }).fill("Cinema");
+    await getButton(app, "Close").click();
+    await expect(page.getByRole("heading", { name: "Discard the new name?" })).toBeVisible();
+    await getButton(app, "Close").click();
+    await expect(page.getByRole("dialog")).toBeHidden();
   });
 });

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { buildGridRows } from "../../src/features/library/gridRows";
+import { buildGridRows, padGridRows } from "../../src/features/library/gridRows";
 import { getVideoGridMetrics } from "../../src/screens/videoPicker/tileMetrics";
 import { createVideo, createVideos } from "./libraryFixture";
 
@@ -65,5 +65,25 @@ describe("getVideoGridMetrics", () => {
   test("rows grow with the text", () => {
     const { rowHeight } = getVideoGridMetrics(390, 1);
     expect(getVideoGridMetrics(390, 1.15).rowHeight).toBeGreaterThan(rowHeight);
+  });
+});
+
+describe("padGridRows", () => {
+  const createRows = (videoCount: number) =>
+    buildGridRows(createVideos(videoCount), { ...OPTIONS, headingHeight: null });
+
+  test("appends rows without assets or height", () => {
+    const rows = createRows(1);
+    const emptyRow = { startIndex: 1, endIndex: 1, heading: null, offset: 100, height: 0 };
+    expect(padGridRows(rows, 3)).toEqual([rows[0], emptyRow, emptyRow]);
+  });
+
+  test("returns enough rows unchanged", () => {
+    const rows = createRows(8);
+    expect(padGridRows(rows, 3)).toBe(rows);
+  });
+
+  test("leaves an empty grid empty", () => {
+    expect(padGridRows([], 3)).toEqual([]);
   });
 });

@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished, test, vi } from "vitest";
 
 import type { MediaAsset } from "../../src/features/library/types";
 import {
+  getSortedVideos,
   indexVideo,
   searchVideos,
   sortVideos,
@@ -113,5 +114,26 @@ describe("sortVideos", () => {
 
     expect(normalize).not.toHaveBeenCalled();
     expect(localeCompare).not.toHaveBeenCalled();
+  });
+});
+
+describe("getSortedVideos", () => {
+  const createIndex = (...fileNames: string[]) =>
+    fileNames.map((fileName) => indexVideo(createVideo(fileName)));
+
+  test("returns the memoised array for the same videos and order", () => {
+    const videos = createIndex("b", "a");
+    expect(getSortedVideos(videos, "name")).toBe(getSortedVideos(videos, "name"));
+  });
+
+  test("sorts again for another order", () => {
+    const videos = createIndex("b", "a");
+    getSortedVideos(videos, "name");
+    expect(getSortedVideos(videos, "newest")).toEqual(videos);
+  });
+
+  test("sorts again for other videos", () => {
+    getSortedVideos(createIndex("b", "a"), "name");
+    expect(getSortedVideos(createIndex("d", "c"), "name")).toEqual(createIndex("c", "d"));
   });
 });

@@ -98,10 +98,10 @@ function MeasuredGrid<Asset extends MediaAsset>({
   const viewportRowCount = Math.max(Math.ceil(height / metrics.rowHeight), 1);
   const isEmpty = rows.length === 0 && !isLoading;
 
-  // Mounted rows read `content` from context, so the list can update after they are painted,
-  // unless it has to add or remove a row of the first viewport.
+  // Mounted rows read `content` from context, so the list can update after they are painted. That needs
+  // rows to be mounted already, and enough new rows to keep the outdated ones off screen.
   const deferredRows = useDeferredValue(rows);
-  const canDeferList = Math.min(rows.length, deferredRows.length) >= viewportRowCount;
+  const canDeferList = deferredRows.length > 0 && rows.length >= viewportRowCount;
 
   // Not a layout effect: those run again when a frozen screen returns, and would lose the offset.
   useEffect(() => {

@@ -3,15 +3,23 @@ import {
   memo,
   useCallback,
   useContext,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from "react";
-import { FlatList, StyleSheet, View, type ListRenderItemInfo, type ViewToken } from "react-native";
+import {
+  FlatList,
+  Keyboard,
+  StyleSheet,
+  View,
+  type ListRenderItemInfo,
+  type ViewToken,
+} from "react-native";
 
 import { useLibrary } from "../../features/library/context";
-import type { GridRow } from "../../features/library/gridRows";
+import { padGridRows, type GridRow } from "../../features/library/gridRows";
 import { createStore } from "../../shared/store";
 import { ThemedRefreshControl } from "../ThemedRefreshControl";
 import { MediaGridRow } from "./MediaGridRow";
@@ -53,6 +61,8 @@ export const MediaGridList = memo(function MediaGridList({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [visibleRowIndexes] = useState(() => createStore<readonly (number | null)[]>([]));
 
+  // The rows of the first viewport stay mounted, so they can fill without a render of the list.
+  const paddedRows = useMemo(() => padGridRows(rows, viewportRowCount), [rows, viewportRowCount]);
   const renderRow = useCallback(
     ({ index }: ListRenderItemInfo<GridRow>) => (
       <MediaGridRow
@@ -79,7 +89,7 @@ export const MediaGridList = memo(function MediaGridList({
     <FlatList
       ref={ref}
       testID="media-grid"
-      data={rows}
+      data={paddedRows}
       renderItem={renderRow}
       CellRendererComponent={UnmeasuredCell}
       keyExtractor={(_row, index) => String(index)}
@@ -93,7 +103,8 @@ export const MediaGridList = memo(function MediaGridList({
       windowSize={WINDOW_SIZE}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateVisibleRows}
-      keyboardDismissMode="on-drag"
+      // In a browser, `keyboardDismissMode` also blurs the search field when a search resets the offset.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={

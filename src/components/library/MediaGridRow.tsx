@@ -70,7 +70,7 @@ interface RowContentProps extends GridContent {
 const RowContent = memo(function RowContent(props: RowContentProps) {
   const { rows, rowIndex, metrics, renderTiles } = props;
   const row = rows[rowIndex];
-  // When `rows` shrinks, the list unmounts the excess rows in a later render.
+  // The list also mounts padding rows, and keeps removed rows until its deferred render.
   if (!row) return null;
   return (
     <>

@@ -63,3 +63,17 @@ export function buildGridRows(
   }
   return rows;
 }
+
+/** Appends empty rows of zero height until there are `minRowCount`. An empty grid stays empty. */
+export function padGridRows(rows: readonly GridRow[], minRowCount: number): readonly GridRow[] {
+  const lastRow = rows.at(-1);
+  if (!lastRow || rows.length >= minRowCount) return rows;
+  const emptyRow: GridRow = {
+    startIndex: lastRow.endIndex,
+    endIndex: lastRow.endIndex,
+    heading: null,
+    offset: lastRow.offset + lastRow.height,
+    height: 0,
+  };
+  return Array.from({ length: minRowCount }, (_, rowIndex) => rows[rowIndex] ?? emptyRow);
+}
