@@ -12,28 +12,36 @@ import { RoundButton } from "./RoundButton";
 import { SheetModal } from "./SheetModal";
 import { createThemedStyles, MAX_CONTENT_WIDTH, radius, space } from "./theme";
 import { ToastOutlet } from "./Toast";
-import { useSheetAnimation } from "./useSheetAnimation";
+import { useSheetAnimation, type SheetCloseOptions } from "./useSheetAnimation";
 
 const [DismissSheetProvider, useDismissSheet] =
   createRequiredContext<() => boolean>("DismissSheet");
 export { useDismissSheet };
 
-interface SheetProps extends PropsWithChildren {
+interface SheetProps extends PropsWithChildren, SheetCloseOptions {
   title: string;
   /** One sentence under the title. */
   message?: string;
-  onClose(): void;
   /** Set to false when `children` is itself a list that scrolls. */
   scrollable?: boolean;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, message, onClose, scrollable = true, children }: SheetProps) {
+export function Sheet({
+  title,
+  message,
+  onClose,
+  needsCloseConfirmation,
+  scrollable = true,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { backdropStyle, panelStyle, measurePanel, dragGesture, dismissSheet } =
-    useSheetAnimation(onClose);
+  const { backdropStyle, panelStyle, measurePanel, dragGesture, dismissSheet } = useSheetAnimation({
+    onClose,
+    needsCloseConfirmation,
+  });
 
   const content = (
     <DismissSheetProvider value={dismissSheet}>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -10,34 +10,37 @@ const ENTRY_ANIMATION = { duration: 180 };
 const EXIT_ANIMATION = { duration: 140 };
 const DISMISS_DRAG_DISTANCE = 72;
 
-/** The entry, drag and exit of a sheet. `onClose` is called when the exit animation ends. */
-export function useSheetAnimation(onClose: () => void) {
+export interface SheetCloseOptions {
+  /** Must unmount the sheet. Called after the exit animation, or at once when the screen blurs. */
+  onClose(): void;
+  /** Set while `onClose` asks for confirmation instead. It is then called without the animation. */
+  needsCloseConfirmation?: boolean;
+}
+
+/** The entry, drag and exit of a sheet. */
+export function useSheetAnimation({ onClose, needsCloseConfirmation }: SheetCloseOptions) {
   const panelOffset = useSharedValue(ENTRY_OFFSET);
   const backdropOpacity = useSharedValue(0);
   const panelHeightRef = useRef(0);
   const isExitingRef = useRef(false);
-  const [exitCount, setExitCount] = useState(0);
 
-  // Runs again after an exit, because `onClose` can ask a question instead of unmounting the sheet.
   useEffect(() => {
-    isExitingRef.current = false;
     panelOffset.set(withTiming(0, ENTRY_ANIMATION));
     backdropOpacity.set(withTiming(1, ENTRY_ANIMATION));
-  }, [backdropOpacity, exitCount, panelOffset]);
+  }, [backdropOpacity, panelOffset]);
 
-  const finishExit = useLatestCallback(() => {
-    onClose();
-    setExitCount((count) => count + 1);
-  });
-
-  /** Starts the exit animation. Returns false if it is already running. */
+  /** Starts the exit animation. Returns whether this call started it. */
   const dismissSheet = useLatestCallback((): boolean => {
     if (isExitingRef.current) return false;
+    if (needsCloseConfirmation) {
+      onClose();
+      return false;
+    }
     isExitingRef.current = true;
     panelOffset.set(withTiming(panelHeightRef.current, EXIT_ANIMATION));
     backdropOpacity.set(
       withTiming(0, EXIT_ANIMATION, (isFinished) => {
-        if (isFinished) scheduleOnRN(finishExit);
+        if (isFinished) scheduleOnRN(onClose);
       }),
     );
     return true;
@@ -47,8 +50,8 @@ export function useSheetAnimation(onClose: () => void) {
     .runOnJS(true)
     .onUpdate(({ translationY }) => panelOffset.set(Math.max(translationY, 0)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DRAG_DISTANCE) dismissSheet();
-      else panelOffset.set(withTiming(0, ENTRY_ANIMATION));
+      if (translationY > DISMISS_DRAG_DISTANCE && dismissSheet()) return;
+      panelOffset.set(withTiming(0, ENTRY_ANIMATION));
     });
 
   return {

@@ -40,6 +40,15 @@ for (const reducedMotion of ["no-preference", "reduce"] as const) {
   });
 }
 
+test("Escape, which stands for the system's Back, closes a sheet", async ({ app, page }) => {
+  await app.open({ tvs: [TV_NAME] });
+  await getButton(app, `Options for ${TV_NAME}`).click();
+  // Waits for the entry animation. The modal adds its key listener only after it appears.
+  await getButton(app, "Rename").click({ trial: true });
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
 test("a closing sheet ignores a second choice", async ({ app, page }) => {
   await openVideoPicker(app);
   await getButton(app, "Sort by: Newest").click();

@@ -18,14 +18,14 @@ import {
 import { buildGridRows, type GridRow } from "../../features/library/gridRows";
 import type { MediaAsset } from "../../features/library/types";
 import { space } from "../theme";
-import { GridHeaderContext, MediaGridList } from "./MediaGridList";
 import {
   GridContentProvider,
-  MONTH_HEADING_HEIGHT,
-  TileRow,
+  GridHeaderContext,
   type GridContent,
   type GridMetrics,
-} from "./MediaGridRow";
+} from "./gridContext";
+import { MediaGridList } from "./MediaGridList";
+import { MONTH_HEADING_HEIGHT, TileRow } from "./MediaGridRow";
 import { Skeleton } from "./Skeleton";
 
 interface MediaGridProps<Asset> {
@@ -98,8 +98,8 @@ function MeasuredGrid<Asset extends MediaAsset>({
   const viewportRowCount = Math.max(Math.ceil(height / metrics.rowHeight), 1);
   const isEmpty = rows.length === 0 && !isLoading;
 
-  // Mounted rows read `content` from context, so the list can update after they are painted. That needs
-  // rows to be mounted already, and enough new rows to keep the outdated ones off screen.
+  // Mounted rows read `content` from context, so the list itself can update after they are painted.
+  // It cannot wait if it has no rows mounted, or if its outdated rows would show below `rows`.
   const deferredRows = useDeferredValue(rows);
   const canDeferList = deferredRows.length > 0 && rows.length >= viewportRowCount;
 

@@ -1,5 +1,4 @@
 import {
-  createContext,
   memo,
   useCallback,
   useContext,
@@ -11,7 +10,7 @@ import {
 } from "react";
 import {
   FlatList,
-  Keyboard,
+  Platform,
   StyleSheet,
   View,
   type ListRenderItemInfo,
@@ -22,14 +21,14 @@ import { useLibrary } from "../../features/library/context";
 import { padGridRows, type GridRow } from "../../features/library/gridRows";
 import { createStore } from "../../shared/store";
 import { ThemedRefreshControl } from "../ThemedRefreshControl";
+import { GridHeaderContext } from "./gridContext";
 import { MediaGridRow } from "./MediaGridRow";
 
 /** In viewport heights: the visible one, and one above and below it. */
 const WINDOW_SIZE = 3;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1 };
-
-/** A context instead of a prop, so that a new header does not re-render the list. */
-export const GridHeaderContext = createContext<ReactNode>(null);
+/** A browser treats every scroll as a drag, including the return to the top after a search. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
 function GridHeader() {
   return useContext(GridHeaderContext);
@@ -103,8 +102,7 @@ export const MediaGridList = memo(function MediaGridList({
       windowSize={WINDOW_SIZE}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={updateVisibleRows}
-      // In a browser, `keyboardDismissMode` also blurs the search field when a search resets the offset.
-      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={

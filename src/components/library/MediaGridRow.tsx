@@ -3,34 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { OnScreenContext } from "../../features/library/context";
-import type { GridRow } from "../../features/library/gridRows";
 import { useFormatters } from "../../i18n/useFormatters";
-import { createRequiredContext } from "../../shared/react/createRequiredContext";
 import { useStore } from "../../shared/react/useStore";
 import type { ReadableStore } from "../../shared/store";
 import { AppText, COMPACT_FONT_SCALE } from "../AppText";
 import { space } from "../theme";
+import { useGridContent, type GridContent, type GridMetrics } from "./gridContext";
 
 export const MONTH_HEADING_HEIGHT = 38;
-
-export interface GridMetrics {
-  columnCount: number;
-  tileWidth: number;
-  /** Includes the space below the tiles. */
-  rowHeight: number;
-  columnGap: number;
-  paddingHorizontal: number;
-}
-
-export interface GridContent {
-  rows: readonly GridRow[];
-  metrics: GridMetrics;
-  scrollResetKey: string | undefined;
-  renderTiles(row: GridRow): ReactNode[];
-}
-
-export const [GridContentProvider, useGridContent] =
-  createRequiredContext<GridContent>("GridContent");
 
 /** Tiles are keyed by column, so a new search or sort updates them instead of remounting them. */
 export function TileRow({ metrics, tiles }: { metrics: GridMetrics; tiles: ReactNode[] }) {

@@ -17,7 +17,7 @@ interface MediaThumbnailProps extends PropsWithChildren {
 
 /**
  * False for the first frame of each `assetId`. Images decode asynchronously anyway, so mounting
- * them need not delay the rest of the screen. A deferred render would wait for off-screen rows.
+ * them need not delay the rest of the screen.
  */
 function useIsPictureMounted(assetId: string): boolean {
   const [mountedAssetId, setMountedAssetId] = useState<string | null>(null);

@@ -21,6 +21,7 @@ export function TvOptionsSheet({ tv, onClose }: { tv: Tv; onClose(): void }) {
   const { showToast } = useToaster();
   const [step, setStep] = useState<Step>("menu");
   const [name, setName] = useState(tv.name);
+  const hasUnsavedName = step === "rename" && name !== tv.name;
 
   const titles: Record<Step, string> = {
     menu: tv.name,
@@ -30,7 +31,7 @@ export function TvOptionsSheet({ tv, onClose }: { tv: Tv; onClose(): void }) {
   };
 
   function requestClose() {
-    if (step === "rename" && name !== tv.name) setStep("discard");
+    if (hasUnsavedName) setStep("discard");
     else onClose();
   }
 
@@ -51,6 +52,7 @@ export function TvOptionsSheet({ tv, onClose }: { tv: Tv; onClose(): void }) {
       title={titles[step]}
       message={step === "forget" ? t("devices.options.forgetMessage") : undefined}
       onClose={requestClose}
+      needsCloseConfirmation={hasUnsavedName}
     >
       {step === "menu" && (
         <RowGroup>

@@ -7,7 +7,7 @@ import { AlbumChip } from "../../components/library/AlbumChip";
 import { EmptyLibraryMessage } from "../../components/library/EmptyLibraryMessage";
 import { LimitedAccessBanner } from "../../components/library/LimitedAccessBanner";
 import { MediaGrid } from "../../components/library/MediaGrid";
-import type { GridMetrics } from "../../components/library/MediaGridRow";
+import type { GridMetrics } from "../../components/library/gridContext";
 import { StatusMessage } from "../../components/StatusMessage";
 import { TextButton } from "../../components/TextButton";
 import { space } from "../../components/theme";

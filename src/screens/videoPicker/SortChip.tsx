@@ -31,15 +31,16 @@ export function SortChip() {
   );
 }
 
-/** A selection dismisses the sheet, so it has no need to subscribe and re-render with the grid. */
+/** Reads the options without subscribing, so a selection does not re-render the closing sheet. */
 const SortSheet = memo(function SortSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { videos, videoViewOptions } = useLibrary();
   const options = videoViewOptions.getState();
 
-  /** Sorts during the press, so that the result is memoised by the time of the release. */
+  /** Sorts after the press feedback has rendered, so that the result is memoised at the release. */
   function precomputeSort(sortOrder: VideoSortOrder) {
-    getSortedVideos(videos.getIndex(options.album?.id).getState().assets, sortOrder);
+    const { assets } = videos.getIndex(options.album?.id).getState();
+    setTimeout(() => getSortedVideos(assets, sortOrder), 0);
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { GridMetrics } from "../../components/library/MediaGridRow";
+import type { GridMetrics } from "../../components/library/gridContext";
 import { space, textStyles } from "../../components/theme/tokens";
 
 export const THUMBNAIL_ASPECT_RATIO = 16 / 10;
