@@ -28,13 +28,10 @@ const TABS = {
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-/** A constant element, so that a tab switch does not re-render it. */
-const MINI_BAR = <MiniBar />;
-
 function renderTabBar(props: BottomTabBarProps) {
   return (
     <>
-      {MINI_BAR}
+      <MiniBar />
       <BottomTabBar {...props} />
     </>
   );

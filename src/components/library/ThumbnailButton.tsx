@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 
 import { Icon, type IconName } from "../Icon";
@@ -12,20 +11,14 @@ interface ThumbnailButtonProps {
   onPress(): void;
 }
 
-const IconCircle = memo(function IconCircle({ icon }: { icon: IconName }) {
-  return (
-    <View style={useStyles().circle}>
-      <Icon name={icon} size={15} color="onImage" />
-    </View>
-  );
-});
-
 /** A secondary action in the top right corner of a tile. Render it beside the tile's own button. */
 export function ThumbnailButton({ icon, label, onPress }: ThumbnailButtonProps) {
   const styles = useStyles();
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.touchTarget}>
-      <IconCircle icon={icon} />
+      <View style={styles.circle}>
+        <Icon name={icon} size={15} color="onImage" />
+      </View>
     </Tappable>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,7 +15,7 @@ import { MiniBarSummary } from "./MiniBarSummary";
 import { ProgressLine } from "./ProgressLine";
 
 /** The connected TV and the current session. `safeArea` is for a bar at the bottom of the screen. */
-export function MiniBar({ safeArea }: { safeArea?: boolean }) {
+export const MiniBar = memo(function MiniBar({ safeArea }: { safeArea?: boolean }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -53,7 +54,7 @@ export function MiniBar({ safeArea }: { safeArea?: boolean }) {
       </DarkThemeScope>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
