@@ -1,6 +1,7 @@
 import type { Locator } from "@playwright/test";
 
 import { expect, test } from "./support/fixture";
+import { selectOption } from "./support/library";
 import { getButton, openVideoPicker, TV_NAME } from "./support/playback";
 
 const CODE_TV = "Den Google TV";
@@ -34,8 +35,7 @@ for (const reducedMotion of ["no-preference", "reduce"] as const) {
   }) => {
     await page.emulateMedia({ reducedMotion });
     await openVideoPicker(app);
-    await getButton(app, "Sort by: Newest").click();
-    await page.getByRole("radio", { name: "Name" }).click();
+    await selectOption(app, "Sort by", "Name");
     await expect(page.getByRole("dialog")).toBeHidden();
   });
 }
